@@ -1,0 +1,47 @@
+import sharp from 'sharp';
+import { getCyclicItem } from './demoContext.js';
+import { getSeededFraction } from './getSeededFraction.js';
+
+const TILE_SIZE = 80;
+const TILES_PER_SIDE = 9;
+const IMAGE_SIZE = TILE_SIZE * TILES_PER_SIDE;
+const WALL_COLORS = ['#C3CFE0', '#DCCDB6', '#BBD6D0', '#D9C7C2', '#C9CFD6', '#BCD3E6'];
+
+/** Each tile has its own shade, so two photos differ for the similar-photo check. */
+function drawTiles(seed: string): string {
+  const color = getCyclicItem(
+    WALL_COLORS,
+    Math.floor(getSeededFraction(`wall:${seed}`) * WALL_COLORS.length),
+  );
+  return Array.from({ length: TILES_PER_SIDE ** 2 }, (_, index) => {
+    const x = (index % TILES_PER_SIDE) * TILE_SIZE + 1;
+    const y = Math.floor(index / TILES_PER_SIDE) * TILE_SIZE + 1;
+    const opacity = 0.5 + getSeededFraction(`tile:${seed}:${index}`) / 2;
+    return `<rect x="${x}" y="${y}" width="${TILE_SIZE - 2}" height="${TILE_SIZE - 2}" fill="${color}" fill-opacity="${opacity}"/>`;
+  }).join('');
+}
+
+function drawHeater(seed: string): string {
+  const x = 150 + getSeededFraction(`x:${seed}`) * 180;
+  const y = 60 + getSeededFraction(`y:${seed}`) * 110;
+  const scale = 2.1 + getSeededFraction(`scale:${seed}`) * 0.6;
+  return `<g transform="translate(${x} ${y}) scale(${scale})">
+    <rect x="27" y="150" width="8" height="200" fill="#E5533D"/>
+    <rect x="65" y="150" width="8" height="200" fill="#3B82F6"/>
+    <rect x="23" y="178" width="16" height="9" rx="2" fill="#94A3B8"/>
+    <rect x="61" y="178" width="16" height="9" rx="2" fill="#94A3B8"/>
+    <rect x="4" y="5" width="100" height="160" rx="34" fill="#0B1E3F" fill-opacity="0.08"/>
+    <rect width="100" height="160" rx="34" fill="#FFFFFF"/>
+    <path d="M78 2.2A34 34 0 0 1 100 34v92a34 34 0 0 1-22 31.8z" fill="#E8EDF4"/>
+    <circle cx="50" cy="52" r="17" fill="#0B1E3F"/>
+    <path d="M50 52l8-8" stroke="#FF6B00" stroke-width="4.5" stroke-linecap="round"/>
+    <rect x="31" y="122" width="38" height="12" rx="6" fill="#FF6B00"/>
+  </g>`;
+}
+
+/** Draws a heater on a tiled wall as a JPEG. Equal seeds give equal images. */
+export function drawInstallationPhoto(seed: string): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE}" height="${IMAGE_SIZE}">
+    <rect width="100%" height="100%" fill="#EEF2F7"/>${drawTiles(seed)}${drawHeater(seed)}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
+}

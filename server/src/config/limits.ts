@@ -1,0 +1,29 @@
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_JSON_BODY_BYTES = 100 * 1024;
+export const MAX_PHOTO_BYTES = 15 * BYTES_PER_MEGABYTE;
+export const MAX_PHOTO_PIXELS = 60_000_000;
+export const MAX_INSTALLATION_PHOTO_COUNT = 3;
+export const MAX_IMPORT_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_IMPORT_ROW_COUNT = 200_000;
+
+export const MAX_NAME_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 1_000;
+export const MAX_CHAT_MESSAGE_LENGTH = 4_000;
+export const MAX_NEWS_BODY_LENGTH = 20_000;
+
+export const MAX_AMOUNT_UZS = 1_000_000_000;
+export const MIN_PAYOUT_UZS = 50_000;
+export const MAX_BONUS_PCT = 500;
+export const MAX_SAVED_CARD_COUNT = 5;
+
+export const MAX_TAKEN_REQUEST_COUNT = 2;
+export const MAX_DAILY_RELEASE_COUNT = 3;
+
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;
+
+export const MIN_PASSWORD_LENGTH = 12;
+export const MAX_PASSWORD_LENGTH = 200;
+export const SMS_CODE_TTL_SECONDS = 5 * 60;
+export const MAX_SMS_CODE_ATTEMPT_COUNT = 5;

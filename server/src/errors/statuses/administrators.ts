@@ -1,0 +1,3 @@
+export const ADMINISTRATOR_ERROR_STATUSES = {
+  invalid_credentials: 401,
+};

@@ -1,0 +1,15 @@
+export const GENERAL_ERROR_STATUSES = {
+  malformed_request: 400,
+  validation_failed: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  state_conflict: 409,
+  client_id_conflict: 409,
+  payload_too_large: 413,
+  photo_too_large: 413,
+  invalid_photo: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+};

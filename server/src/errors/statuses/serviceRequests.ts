@@ -1,0 +1,3 @@
+export const SERVICE_REQUEST_ERROR_STATUSES = {
+  already_taken: 409,
+};

@@ -1,0 +1,3 @@
+export const SPENDING_ERROR_STATUSES = {
+  insufficient_balance: 422,
+};

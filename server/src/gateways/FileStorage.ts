@@ -1,0 +1,7 @@
+export interface FileStorage {
+  /** Resolves once the content is durable. */
+  writeFile(key: string, content: Buffer): Promise<void>;
+  readFile(key: string): Promise<Buffer>;
+  /** Succeeds if the file does not exist. */
+  deleteFile(key: string): Promise<void>;
+}

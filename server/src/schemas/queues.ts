@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+const queueSummarySchema = z
+  .object({ count: z.int(), oldestAt: z.date().nullable() })
+  .meta({ id: 'QueueSummary' });
+export type QueueSummary = z.output<typeof queueSummarySchema>;
+
+export const queuesSchema = z
+  .object({ installations: queueSummarySchema, installers: queueSummarySchema })
+  .meta({ id: 'Queues' });
+export type Queues = z.output<typeof queuesSchema>;
