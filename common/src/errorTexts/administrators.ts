@@ -1,0 +1,3 @@
+export const administratorErrorTexts = {
+  invalid_credentials: 'Telefon raqami yoki parol noto‘g‘ri.',
+};

@@ -1,0 +1,3 @@
+export const serviceRequestErrorTexts = {
+  already_taken: 'Bu buyurtma allaqachon olingan',
+};

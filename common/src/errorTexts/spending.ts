@@ -1,0 +1,3 @@
+export const spendingErrorTexts = {
+  insufficient_balance: 'Balansda mablag‘ yetarli emas.',
+};

@@ -1,0 +1,3 @@
+export function getThumbnailUrl(fileUrl: string): string {
+  return `${fileUrl}?size=thumbnail`;
+}
