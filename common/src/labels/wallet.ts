@@ -1,13 +1,18 @@
+const stateLabels = {
+  pending: 'Kutilmoqda',
+  confirmed: 'Tasdiqlangan',
+  paid: 'To‘langan',
+  cancelled: 'Rad etilgan',
+};
+
 /** Both clients add these to their i18next resources. */
 export const walletLabels = {
   walletTxType: { bonus: 'Bonus', payout: 'Pul yechish', gift: 'Sovg‘a', adjustment: 'Tuzatish' },
-  /** Pass the row's type as i18next's `context`. */
+  /** By type, then by state. */
   walletTxState: {
-    pending: 'Kutilmoqda',
-    confirmed: 'Tasdiqlangan',
-    paid: 'To‘langan',
-    paid_gift: 'Topshirilgan',
-    cancelled: 'Rad etilgan',
-    cancelled_gift: 'Bekor qilingan',
+    bonus: stateLabels,
+    payout: stateLabels,
+    gift: { ...stateLabels, paid: 'Topshirilgan', cancelled: 'Bekor qilingan' },
+    adjustment: stateLabels,
   },
 } as const;

@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [
+  ...config.watchFolders,
+  path.resolve(__dirname, '..'),
+  path.resolve(__dirname, '../../common'),
+];
+
+module.exports = config;

@@ -1,0 +1,24 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// A zone far from Asia/Tashkent exposes any use of the device's local time.
+process.env.TZ = 'America/Los_Angeles';
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,plugins,test}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
+    // Node's build of axios sends real HTTP requests to the in-memory API server.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+    ),
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

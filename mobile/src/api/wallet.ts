@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { getWallet, listWalletTransactions } from './generated/sdk.gen';
+import type { Wallet, WalletTx } from './generated/types.gen';
+import { usePagedQuery, useScreenQuery, type PagedQuery } from './screenQueries';
+
+/** The prefix of the totals and the history. */
+export const WALLET_QUERY_KEY = ['wallet'];
+
+export function useWallet(): UseQueryResult<Wallet> {
+  return useScreenQuery({
+    queryKey: [...WALLET_QUERY_KEY, 'totals'],
+    queryFn: async () => (await getWallet()).data,
+  });
+}
+
+export function useWalletTxs(): PagedQuery<WalletTx> {
+  return usePagedQuery([...WALLET_QUERY_KEY, 'history'], (cursor) =>
+    listWalletTransactions({ query: { cursor } }),
+  );
+}

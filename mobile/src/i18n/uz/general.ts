@@ -1,0 +1,26 @@
+export const general = {
+  appName: 'Mohir Usta',
+  currency: 'so‘m',
+  back: 'Orqaga',
+  close: 'Yopish',
+  cancel: 'Bekor qilish',
+  save: 'Saqlash',
+  retry: 'Qayta urinish',
+  loadMore: 'Yana yuklash',
+  loading: 'Yuklanmoqda',
+  openSettings: 'Sozlamalarni ochish',
+  offline: 'Internet yo‘q',
+  loadFailed: 'Yuklab bo‘lmadi',
+  storageFull: 'Telefon xotirasida joy qolmadi. Joy bo‘shatib, qayta urinib ko‘ring.',
+  tabs: { Home: 'Asosiy', Scan: 'Skaner', Service: 'Servis', Wallet: 'Hamyon', More: 'Yana' },
+  cache: {
+    offline: 'Internet yo‘q · oxirgi yangilanish {{time}}',
+    slow: 'Aloqa sekin · oxirgi yangilanish {{time}}',
+    failed: 'Yangilab bo‘lmadi · oxirgi yangilanish {{time}}',
+  },
+  crash: {
+    title: 'Ilovada xatolik yuz berdi',
+    text: 'Yuborilmagan o‘rnatishlaringiz telefonda saqlanib qoladi.',
+    restart: 'Qayta ochish',
+  },
+} as const;

@@ -1,0 +1,100 @@
+import { formatDateTime } from '@mohir-usta/common/dates';
+import { formatPhone } from '@mohir-usta/common/phone';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUserQuery } from '../../api/currentUser';
+import { BrandHeader } from '../../components/BrandHeader';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { StateView } from '../../components/StateView';
+import { Timeline } from '../../components/Timeline';
+import type { AppScreenProps } from '../../navigation/routes';
+import { useCurrentUser } from '../../store/accountContext';
+import { SignOutSheet } from './SignOutSheet';
+
+function AccountStateView(): ReactNode {
+  const { t } = useTranslation();
+  const { accountState, stateReason, createdAt } = useCurrentUser();
+
+  if (accountState === 'pending') {
+    return (
+      <StateView
+        subject="hourglass-top"
+        title={t('account.pending.title')}
+        text={t('account.pending.text')}
+      >
+        <Timeline
+          steps={[
+            {
+              state: 'done',
+              title: t('account.steps.registered'),
+              caption: formatDateTime(createdAt),
+            },
+            { state: 'current', title: t('account.steps.review') },
+            { state: 'upcoming', title: t('account.steps.ready'), icon: 'qr-code-scanner' },
+          ]}
+        />
+      </StateView>
+    );
+  }
+  const state = accountState === 'rejected' ? 'rejected' : 'blocked';
+  return (
+    <StateView
+      subject={state === 'rejected' ? 'person-off' : 'lock'}
+      tone="danger"
+      title={t(`account.${state}.title`)}
+      text={t(`account.${state}.text`)}
+    >
+      {stateReason !== null && (
+        <Notice tone="danger" title={t('account.reason')} text={stateReason} />
+      )}
+    </StateView>
+  );
+}
+
+/** Replaces the tabs for a pending, rejected or blocked account. */
+export function AccountStateScreen({ navigation }: AppScreenProps<'AccountState'>): ReactNode {
+  const { t } = useTranslation();
+  const { fullName, phone } = useCurrentUser();
+  const userQuery = useCurrentUserQuery();
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+
+  return (
+    <Screen
+      query={userQuery}
+      header={
+        <BrandHeader caption={formatPhone(phone)} title={fullName}>
+          <IconButton
+            variant="outline"
+            icon="logout"
+            label={t('account.signOut.action')}
+            onPress={() => setIsSignOutOpen(true)}
+          />
+        </BrandHeader>
+      }
+      footer={
+        <Button
+          variant="primary"
+          icon="support-agent"
+          label={t('account.support')}
+          onPress={() => navigation.navigate('SupportChat')}
+        />
+      }
+    >
+      <ScrollBody onRefresh={userQuery.refetch}>
+        <AccountStateView />
+        <Button
+          variant="text"
+          icon="refresh"
+          label={t('account.checkState')}
+          isBusy={userQuery.isFetching}
+          onPress={userQuery.refetch}
+        />
+      </ScrollBody>
+      {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BrandHeader } from '../../components/BrandHeader';
+import { useCurrentUser } from '../../store/accountContext';
+
+export function HomeHeader(): ReactNode {
+  const { t } = useTranslation();
+  return <BrandHeader caption={t('home.greeting')} title={useCurrentUser().fullName} />;
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws. `error` must hold no personal data. */
+  reportError(error: unknown): void;
+}

@@ -1,0 +1,50 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createQueryClient } from '../api/createQueryClient';
+import type { SignInResult, StatusLevel } from '../api/generated/types.gen';
+import { persistQueryCache } from '../api/queryCachePersistence';
+import type { AppDependencies } from '../services/dependencies';
+import { loadPersistedStore, type PersistedStore } from './persistedStore';
+import { createScanDraft, type ScanDraftActions } from './submissions/scanDraft';
+import { loadSubmissionStore, type SubmissionStore } from './submissions/submissionStore';
+import { createUploadQueue, type UploadQueue } from './submissions/uploadQueue';
+
+/** Everything that belongs to the signed-in account. Storage keys include the user's id. */
+export interface Account {
+  queryClient: QueryClient;
+  submissionStore: SubmissionStore;
+  scanDraft: ScanDraftActions;
+  uploadQueue: UploadQueue;
+  /** The last status level that the installer has seen. */
+  seenLevelStore: PersistedStore<{ statusLevel: StatusLevel }>;
+  close(): void;
+}
+
+export async function openAccount(
+  dependencies: AppDependencies,
+  { user }: SignInResult,
+): Promise<Account> {
+  const queryClient = createQueryClient();
+  const [submissionStore, seenLevelStore, stopPersistingCache] = await Promise.all([
+    loadSubmissionStore(dependencies.storage, user.id),
+    loadPersistedStore(dependencies.storage, {
+      key: `seen-level:${user.id}`,
+      version: 1,
+      initialState: { statusLevel: user.statusLevel },
+    }),
+    persistQueryCache(queryClient, dependencies, user.id),
+  ]);
+  const uploadQueue = createUploadQueue(submissionStore, queryClient, dependencies);
+
+  return {
+    queryClient,
+    submissionStore,
+    scanDraft: createScanDraft(submissionStore, dependencies),
+    uploadQueue,
+    seenLevelStore,
+    close() {
+      uploadQueue.stop();
+      stopPersistingCache();
+      queryClient.clear();
+    },
+  };
+}
