@@ -1,0 +1,104 @@
+'use client';
+
+import { formatNumber } from '@mohir-usta/common/amounts';
+import { formatRelativeDay } from '@mohir-usta/common/dates';
+import { formatInstallerName } from '@mohir-usta/common/names';
+import { formatPhone } from '@mohir-usta/common/phone';
+import { Users } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useInstallers, type InstallerFilters } from '@/api/installers';
+import { useQueues } from '@/api/queues';
+import { useRegionOptions } from '@/api/regions';
+import { Avatar } from '@/components/Avatar';
+import { Page } from '@/components/Page';
+import { RecordSummary } from '@/components/RecordSummary';
+import { StateView } from '@/components/StateView';
+import { StatusBadge } from '@/components/StatusBadge';
+import { DataTable } from '@/components/table/DataTable';
+import { SearchFilter } from '@/components/table/SearchFilter';
+import { SelectFilter } from '@/components/table/SelectFilter';
+import { createOptions } from '@/components/form/Select';
+import { useUrlFilters } from '@/hooks/useUrlFilters';
+import { AccountStateBadge } from './AccountStateBadge';
+import { ActivateButton } from './ActivateButton';
+
+export default function InstallersPage(): ReactNode {
+  const { t } = useTranslation();
+  const list = useInstallers(
+    useUrlFilters<InstallerFilters>(['search', 'accountState', 'statusLevel', 'regionId']),
+  );
+  const regionOptions = useRegionOptions();
+  const waitingCount = useQueues().data?.installers.count;
+
+  return (
+    <Page
+      title={t('shell.pages.installers')}
+      subtitle={waitingCount ? t('installers.waitingCount', { count: waitingCount }) : null}
+    >
+      <DataTable
+        label={t('shell.pages.installers')}
+        list={list}
+        emptyState={
+          <StateView
+            icon={Users}
+            title={t('installers.empty.title')}
+            text={t('installers.empty.text')}
+          />
+        }
+        toolbar={
+          <>
+            <SearchFilter label={t('installers.search')} />
+            <SelectFilter
+              name="accountState"
+              label={t('general.state')}
+              options={createOptions(t('accountState', { returnObjects: true }))}
+            />
+            <SelectFilter
+              name="statusLevel"
+              label={t('installers.level')}
+              options={createOptions(t('statusLevel', { returnObjects: true }))}
+            />
+            <SelectFilter name="regionId" label={t('general.region')} options={regionOptions} />
+          </>
+        }
+        columns={[
+          {
+            header: t('general.installer'),
+            renderCell: ({ id, fullName, phone }) => (
+              <RecordSummary
+                title={formatInstallerName(fullName)}
+                href={`/installers/${id}`}
+                caption={formatPhone(phone)}
+                leading={<Avatar fullName={fullName} />}
+              />
+            ),
+          },
+          { header: t('general.region'), renderCell: (installer) => installer.regionName },
+          {
+            header: t('installers.level'),
+            renderCell: (installer) => <StatusBadge level={installer.statusLevel} />,
+          },
+          {
+            header: t('installers.confirmedCount'),
+            isRightAligned: true,
+            renderCell: (installer) => formatNumber(installer.confirmedCount),
+          },
+          {
+            header: t('installers.registeredAt'),
+            renderCell: (installer) => formatRelativeDay(installer.createdAt),
+          },
+          {
+            header: t('general.state'),
+            renderCell: ({ id, accountState }) => (
+              <span className="flex flex-wrap items-center gap-2">
+                <AccountStateBadge state={accountState} />
+                {accountState === 'pending' && <ActivateButton installerId={id} size="small" />}
+              </span>
+            ),
+          },
+        ]}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,20 @@
+export const catalogue = {
+  subtitle: 'Modellar, narxlar va asosiy bonuslar',
+  search: 'Model yoki prefiks',
+  add: 'Model qo‘shish',
+  editTitle: 'Modelni tahrirlash',
+  editText: 'O‘zgarishlar avval yuborilgan o‘rnatishlar bonusiga ta’sir qilmaydi.',
+  saved: 'Model saqlandi',
+  modelName: 'Model nomi',
+  series: 'Seriya',
+  serialPrefix: 'Prefiks',
+  serialPrefixHint: 'Seriya raqamining boshi. Ilova modelni shu orqali aniqlaydi.',
+  price: 'Narxi, so‘m',
+  baseBonus: 'Asosiy bonus, so‘m',
+  isActive: 'Ustalar ilovasida ko‘rinadi',
+  states: { active: 'Faol', inactive: 'Nofaol' },
+  empty: {
+    title: 'Katalog bo‘sh',
+    text: 'Ustalar o‘rnatish yuborishi uchun birinchi modelni qo‘shing.',
+  },
+} as const;

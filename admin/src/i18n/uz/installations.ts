@@ -1,0 +1,32 @@
+export const installations = {
+  tabs: { review: 'Navbat', all: 'Barchasi' },
+  reviewTitle: 'O‘rnatishlarni tekshirish',
+  queueSummary: '{{count}} ta navbatda · eng eskisi {{age}}',
+  search: 'Seriya raqami, ism yoki telefon',
+  unit: 'Qurilma',
+  model: 'Model',
+  bonus: 'Bonus, so‘m',
+  total: 'Jami',
+  submittedAt: 'Yuborilgan',
+  receivedAt: 'Qabul qilingan',
+  location: 'Joylashuv',
+  photo: '{{number}}-surat',
+  empty: {
+    title: 'Hali o‘rnatishlar yo‘q',
+    text: 'Ustalar yuborgan o‘rnatishlar shu yerda ko‘rinadi.',
+  },
+  emptyQueue: { title: 'Navbat bo‘sh', text: 'Tekshiruvni kutayotgan o‘rnatish yo‘q.' },
+  approve: { action: 'Tasdiqlash', done: '{{serial}} tasdiqlandi' },
+  reject: {
+    action: 'Rad etish',
+    title: 'O‘rnatishni rad etish',
+    text: 'Usta sababni ko‘radi va seriya raqamini qayta yubora oladi.',
+    done: '{{serial}} rad etildi',
+  },
+  reverse: {
+    action: 'Tasdiqni bekor qilish',
+    title: 'Tasdiq bekor qilinsinmi?',
+    text: 'Usta balansidan {{amount}} yechiladi, o‘rnatish rad etiladi va darajasi qayta hisoblanadi.',
+    done: '{{serial}} tasdig‘i bekor qilindi',
+  },
+} as const;

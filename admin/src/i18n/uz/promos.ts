@@ -1,0 +1,26 @@
+export const promos = {
+  subtitle: 'Bir modelda bir necha aksiya bo‘lsa, eng yuqorisi qo‘llanadi',
+  search: 'Aksiya nomi',
+  add: 'Aksiya qo‘shish',
+  editTitle: 'Aksiyani tahrirlash',
+  saved: 'Aksiya saqlandi',
+  name: 'Nomi',
+  extraPct: 'Qo‘shimcha bonus, %',
+  period: 'Muddati',
+  startsAt: 'Birinchi kun',
+  endsAt: 'Oxirgi kun',
+  endsAtHint: 'Toshkent vaqti bilan kun oxirigacha.',
+  endBeforeStart: 'Oxirgi kun birinchi kundan oldin bo‘lmasin',
+  products: 'Modellar',
+  productsRequired: 'Kamida bitta modelni tanlang',
+  states: { active: 'Faol', scheduled: 'Rejalashtirilgan', ended: 'Tugagan' },
+  delete: {
+    title: 'Aksiya o‘chirilsinmi?',
+    text: '«{{title}}» endi qo‘llanmaydi. Hisoblangan bonuslar o‘zgarmaydi.',
+    done: 'Aksiya o‘chirildi',
+  },
+  empty: {
+    title: 'Hali aksiyalar yo‘q',
+    text: 'Aksiya tanlangan modellar bonusini vaqtincha oshiradi.',
+  },
+} as const;
