@@ -5,7 +5,7 @@ import type { RunningServer } from './startServer.js';
 export function stopOnSignal(server: RunningServer): void {
   let isStopping = false;
 
-  async function stopServer(signal: NodeJS.Signals) {
+  async function stopServer(signal: NodeJS.Signals): Promise<void> {
     if (isStopping) return;
     isStopping = true;
     server.context.logger.info({ signal }, 'Stopping server');

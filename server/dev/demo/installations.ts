@@ -47,7 +47,7 @@ async function loadInstallerHistory(
   demo: DemoContext,
   installerIndex: number,
   approvedCount: number,
-) {
+): Promise<void> {
   const { context, adminId } = demo;
   for (let unitIndex = 0; unitIndex < approvedCount; unitIndex += 1) {
     const progress =

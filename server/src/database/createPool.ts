@@ -9,7 +9,8 @@ export function createPool(
 ): pg.Pool {
   const pool = new pg.Pool({ connectionString: databaseUrl, max: maxConnectionCount });
   // Without both listeners, a dropped connection is an uncaught exception.
-  const logError = (error: Error) => logger.warn({ err: error }, 'PostgreSQL connection lost');
+  const logError = (error: Error): void =>
+    logger.warn({ err: error }, 'PostgreSQL connection lost');
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
   return pool;

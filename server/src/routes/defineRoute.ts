@@ -77,7 +77,11 @@ export function defineRoute<Access extends RouteAccess, Params, Query, Body, Res
   const contract: RouteContract = definition;
   const { access, multipart, params, query, body } = contract;
 
-  async function handleRequest(context: ServiceContext, request: Request, response: Response) {
+  async function handleRequest(
+    context: ServiceContext,
+    request: Request,
+    response: Response,
+  ): Promise<void> {
     const session =
       access === 'public' ? undefined : await authenticateRequest(context, request.headers, access);
     const rawBody: unknown = multipart

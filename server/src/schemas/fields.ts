@@ -53,7 +53,9 @@ export const daySchema = z.iso.date().startsWith('20', 'must be in the years 200
 export const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'must be YYYY-MM');
 
 /** For query and multipart fields. `z.coerce.number()` alone would turn an empty field into 0. */
-function createCoordinateFieldSchema(maxDegrees: number) {
+function createCoordinateFieldSchema(
+  maxDegrees: number,
+): z.ZodOptional<z.ZodType<number | undefined>> {
   return z
     .preprocess(
       (value) => (typeof value === 'string' && value.trim() === '' ? undefined : value),

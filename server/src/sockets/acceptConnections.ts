@@ -4,7 +4,10 @@ import type { ServiceContext } from '../services/ServiceContext.js';
 import { ADMIN_ROOM, getRegionRoom, getSessionRoom, getUserRoom } from './rooms.js';
 import type { ClientSocket } from './socketTypes.js';
 
-async function findSocketSession(context: ServiceContext, { handshake }: ClientSocket) {
+async function findSocketSession(
+  context: ServiceContext,
+  { handshake }: ClientSocket,
+): Promise<AuthSession | undefined> {
   const token: unknown = handshake.auth.token ?? readSessionToken(handshake.headers);
   return typeof token === 'string' ? findSession(context, token) : undefined;
 }

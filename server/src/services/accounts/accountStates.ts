@@ -23,7 +23,7 @@ async function applyTransition(
   actorId: string,
   userId: string,
   transition: Transition,
-) {
+): Promise<void> {
   const { action, sourceStates, targetState, reason } = transition;
   const user = await lockInstaller(userId);
   if (!sourceStates.includes(user.accountState)) {

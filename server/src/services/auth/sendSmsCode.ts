@@ -31,7 +31,10 @@ function createResendError(retryAfterSeconds: number): ApiError {
   );
 }
 
-async function assertResendAllowed(context: ServiceContext, { phone, ipAddress }: CodeRequest) {
+async function assertResendAllowed(
+  context: ServiceContext,
+  { phone, ipAddress }: CodeRequest,
+): Promise<void> {
   const previousCode = await SmsCode.findByPk(phone);
   if (previousCode) {
     const resendAt = addSeconds(previousCode.createdAt, context.config.smsResendIntervalSeconds);
@@ -44,7 +47,11 @@ async function assertResendAllowed(context: ServiceContext, { phone, ipAddress }
   await consumeRateLimit(context, 'smsPerPhone', phone);
 }
 
-async function replaceSmsCode(context: ServiceContext, request: CodeRequest, code: string) {
+async function replaceSmsCode(
+  context: ServiceContext,
+  request: CodeRequest,
+  code: string,
+): Promise<SmsCode> {
   const { phone, fullName, regionId } = request;
   const { smsResendIntervalSeconds } = context.config;
   const now = context.clock.getTime();

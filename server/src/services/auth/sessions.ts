@@ -43,7 +43,11 @@ export async function createSession(context: ServiceContext, user: User): Promis
 }
 
 /** Writes at most once an hour, so that most requests only read. */
-async function extendInstallerSession(sessionId: string, expiresAt: Date, now: Date) {
+async function extendInstallerSession(
+  sessionId: string,
+  expiresAt: Date,
+  now: Date,
+): Promise<void> {
   const extendedExpiresAt = addSeconds(now, SESSION_TTL_SECONDS.installer);
   if (extendedExpiresAt < addSeconds(expiresAt, HOUR_SECONDS)) return;
   await Session.update({ expiresAt: extendedExpiresAt }, { where: { id: sessionId } });

@@ -28,7 +28,7 @@ export async function listCatalogue(
 
   return products.map((product) => {
     const bonusBase = product.baseBonusUzs;
-    const calculateLevelBonus = (level: StatusLevel) =>
+    const calculateLevelBonus = (level: StatusLevel): number =>
       calculateBonus({ bonusBase, statusPct: statusPctByLevel[level], promoPct: 0 });
     const breakdown = createBonusBreakdown(
       { bonusBase, statusLevel, statusPct: statusPctByLevel[statusLevel] },

@@ -25,7 +25,10 @@ async function writePhotoContent(
   return { ...photo, id };
 }
 
-async function deleteUnregisteredPhotos(context: ServiceContext, photos: StoredPhoto[]) {
+async function deleteUnregisteredPhotos(
+  context: ServiceContext,
+  photos: StoredPhoto[],
+): Promise<void> {
   const files = await StoredFile.findAll({
     where: { id: photos.map((photo) => photo.id) },
     raw: true,

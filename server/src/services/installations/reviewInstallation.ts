@@ -26,7 +26,7 @@ async function recordDecision(
   actorId: string,
   installationId: string,
   decision: Decision,
-) {
+): Promise<Installation> {
   const { action, expectedState, rejectReason } = decision;
   const installation = requireRecord(
     await Installation.findByPk(installationId),

@@ -35,7 +35,7 @@ async function getAvailableProduct(productId: string, submittedAt: Date): Promis
 async function findOriginalSubmission(
   userId: string,
   { clientId, serial, productId }: InstallationInput,
-) {
+): Promise<Installation | null> {
   const original = await Installation.findOne({ where: { userId, clientId } });
   if (original) assertSameRequest(original, { serial, productId });
   return original;
@@ -46,7 +46,7 @@ async function insertInstallation(
   user: User,
   input: InstallationInput,
   photos: StoredPhoto[],
-) {
+): Promise<Installation> {
   const receivedAt = context.clock.getTime();
   const submittedAt = resolveSubmittedAt(input.submittedAt, receivedAt);
   const product = await getAvailableProduct(input.productId, submittedAt);
@@ -88,7 +88,7 @@ async function saveSubmission(
   userId: string,
   input: InstallationInput,
   photos: StoredPhoto[],
-) {
+): Promise<Installation> {
   try {
     return await runInTransaction(async () => {
       const user = await lockActiveInstaller(userId);
