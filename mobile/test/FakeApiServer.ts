@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { Server } from 'socket.io';
 import { API_BASE_PATH } from '../src/api/configureApiClient';
 import type { ErrorCode } from '../src/api/generated/types.gen';
 
@@ -43,6 +44,12 @@ async function readRequest(request) {
 /** An HTTP server that holds records and scripted errors, and no business rules. */
 export class FakeApiServer {
   httpServer = createServer((request, response) => this.handleRequest(request, response));
+  socketServer = new Server(this.httpServer, {
+    path: `${API_BASE_PATH}/socket.io`,
+    addTrailingSlash: false,
+    serveClient: false,
+    allowRequest: (_request, callback) => callback(null, this.isReachable),
+  });
   /** Every request that reached the server, oldest first. */
   requests = [];
   isReachable = true;
@@ -55,8 +62,13 @@ export class FakeApiServer {
   }
 
   stop() {
-    this.httpServer.close();
+    void this.socketServer.close();
     this.httpServer.closeAllConnections();
+  }
+
+  /** Ends the socket connections as a lost network does, so the app reconnects. */
+  dropSockets() {
+    for (const socket of this.socketServer.sockets.sockets.values()) socket.conn.close();
   }
 
   /** `route` is like `GET /installations/:id`. The latest matching handler answers. */

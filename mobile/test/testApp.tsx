@@ -45,6 +45,7 @@ export async function restartApp(whileClosed = () => {}) {
 
 export async function setAirplaneMode(isEnabled) {
   api.isReachable = !isEnabled;
+  if (isEnabled) api.dropSockets();
   await act(async () => device.setConnected(!isEnabled));
 }
 

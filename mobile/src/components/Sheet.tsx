@@ -31,7 +31,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}
       >
-        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View accessibilityViewIsModal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={[layout.spreadRow, styles.header]}>
             <Text role="heading" variant="heading" color="primary" style={layout.fill}>

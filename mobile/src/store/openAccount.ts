@@ -1,8 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { createQueryClient } from '../api/createQueryClient';
+import { createQueryClient, CURRENT_USER_QUERY_KEY } from '../api/createQueryClient';
 import type { SignInResult, StatusLevel } from '../api/generated/types.gen';
 import { persistQueryCache } from '../api/queryCachePersistence';
 import type { AppDependencies } from '../services/dependencies';
+import { openSocket, type AppSocket } from '../services/socket/openSocket';
 import { loadPersistedStore, type PersistedStore } from './persistedStore';
 import { createScanDraft, type ScanDraftActions } from './submissions/scanDraft';
 import { loadSubmissionStore, type SubmissionStore } from './submissions/submissionStore';
@@ -11,6 +12,7 @@ import { createUploadQueue, type UploadQueue } from './submissions/uploadQueue';
 /** Everything that belongs to the signed-in account. Storage keys include the user's id. */
 export interface Account {
   queryClient: QueryClient;
+  socket: AppSocket;
   submissionStore: SubmissionStore;
   scanDraft: ScanDraftActions;
   uploadQueue: UploadQueue;
@@ -21,7 +23,7 @@ export interface Account {
 
 export async function openAccount(
   dependencies: AppDependencies,
-  { user }: SignInResult,
+  { token, user }: SignInResult,
 ): Promise<Account> {
   const queryClient = createQueryClient();
   const [submissionStore, seenLevelStore, stopPersistingCache] = await Promise.all([
@@ -34,14 +36,22 @@ export async function openAccount(
     persistQueryCache(queryClient, dependencies, user.id),
   ]);
   const uploadQueue = createUploadQueue(submissionStore, queryClient, dependencies);
+  const { socket, closeSocket } = openSocket({
+    apiOrigin: dependencies.apiOrigin,
+    token,
+    // If the session is revoked, this request's 401 signs the user out.
+    onRefused: () => void queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY }),
+  });
 
   return {
     queryClient,
+    socket,
     submissionStore,
     scanDraft: createScanDraft(submissionStore, dependencies),
     uploadQueue,
     seenLevelStore,
     close() {
+      closeSocket();
       uploadQueue.stop();
       stopPersistingCache();
       queryClient.clear();

@@ -1,9 +1,14 @@
 /** Asia/Tashkent is UTC+5 all year. */
 const UTC_OFFSET_MS = 5 * 60 * 60 * 1000;
 
+/** Returns a Date whose UTC fields are the Tashkent calendar fields of `time`. */
+export function shiftToTashkent(time: Date): Date {
+  return new Date(time.getTime() + UTC_OFFSET_MS);
+}
+
 /** Returns the Tashkent calendar day of `time` as `YYYY-MM-DD`. */
 export function getTashkentDay(time: Date): string {
-  return new Date(time.getTime() + UTC_OFFSET_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return shiftToTashkent(time).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns the Tashkent calendar month of `time` as `YYYY-MM`. */

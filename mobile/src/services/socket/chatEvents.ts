@@ -1,0 +1,2 @@
+export type ChatClientEvents = object;
+export type ChatServerEvents = object;

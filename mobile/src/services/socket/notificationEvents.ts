@@ -1,0 +1,5 @@
+import type { Notification } from '../../api/generated/types.gen';
+
+export interface NotificationServerEvents {
+  'notification:created': (notification: Notification) => void;
+}
