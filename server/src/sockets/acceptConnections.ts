@@ -1,16 +1,8 @@
-import { readSessionToken } from '../middleware/authenticateRequest.js';
-import { findSession, type AuthSession } from '../services/auth/sessions.js';
+import type { AuthSession } from '../services/auth/sessions.js';
 import type { ServiceContext } from '../services/ServiceContext.js';
+import { handleChatEvents } from './handleChatEvents.js';
 import { ADMIN_ROOM, getRegionRoom, getSessionRoom, getUserRoom } from './rooms.js';
-import type { ClientSocket } from './socketTypes.js';
-
-async function findSocketSession(
-  context: ServiceContext,
-  { handshake }: ClientSocket,
-): Promise<AuthSession | undefined> {
-  const token: unknown = handshake.auth.token ?? readSessionToken(handshake.headers);
-  return typeof token === 'string' ? findSession(context, token) : undefined;
-}
+import { findSocketSession, monitorSession } from './socketSessions.js';
 
 function listRooms({ id, user }: AuthSession): string[] {
   const rooms = [getSessionRoom(id), getUserRoom(user.id)];
@@ -35,5 +27,7 @@ export function acceptConnections(context: ServiceContext): void {
 
   context.socketServer.on('connection', (socket) => {
     void socket.join(listRooms(socket.data.session));
+    monitorSession(context, socket);
+    handleChatEvents(context, socket);
   });
 }
