@@ -1,3 +1,5 @@
+import type { Tone } from '../colors';
+
 const stateLabels = {
   pending: 'Kutilmoqda',
   confirmed: 'Tasdiqlangan',
@@ -15,4 +17,25 @@ export const walletLabels = {
     gift: { ...stateLabels, paid: 'Topshirilgan', cancelled: 'Bekor qilingan' },
     adjustment: stateLabels,
   },
+  cardBrand: {
+    uzcard: 'Uzcard',
+    humo: 'Humo',
+    visa: 'Visa',
+    mastercard: 'Mastercard',
+    other: 'Karta',
+  },
+  payoutState: { requested: 'Kutilmoqda', paid: 'To‘langan', rejected: 'Rad etilgan' },
+  giftOrderState: { placed: 'Kutilmoqda', handed: 'Topshirilgan', cancelled: 'Bekor qilingan' },
 } as const;
+
+export const PAYOUT_STATE_TONES = {
+  requested: 'pending',
+  paid: 'success',
+  rejected: 'danger',
+} satisfies Record<string, Tone>;
+
+export const GIFT_ORDER_STATE_TONES = {
+  placed: 'pending',
+  handed: 'success',
+  cancelled: 'danger',
+} satisfies Record<string, Tone>;

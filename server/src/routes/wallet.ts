@@ -1,5 +1,7 @@
+import { idParamsSchema } from '../schemas/fields.js';
 import { createPageSchema, pageQuerySchema } from '../schemas/pagination.js';
-import { walletSchema, walletTxSchema } from '../schemas/wallet.js';
+import { adjustmentSchema, walletSchema, walletTxSchema } from '../schemas/wallet.js';
+import { getAdjustment } from '../services/wallet/adjustments.js';
 import { getWallet, listWalletTxs } from '../services/wallet/walletQueries.js';
 import { defineRoute } from './defineRoute.js';
 
@@ -22,5 +24,15 @@ export const walletRoutes = [
     query: pageQuerySchema,
     response: createPageSchema(walletTxSchema),
     handler: ({ session, query }) => listWalletTxs(session.user.id, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/adjustments/:id',
+    operationId: 'getAdjustment',
+    summary: 'Get a balance adjustment with its reason',
+    access: 'activeInstaller',
+    params: idParamsSchema,
+    response: adjustmentSchema,
+    handler: ({ session, params }) => getAdjustment(session.user.id, params.id),
   }),
 ];

@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { MAX_AMOUNT_UZS } from '../config/limits.js';
+import { ADJUSTMENT_KINDS } from '../models/Adjustment.js';
 import { WALLET_TX_STATES, WALLET_TX_TYPES } from '../models/WalletTx.js';
+import { idSchema, noteSchema } from './fields.js';
 
 export const walletSchema = z
   .object({ availableUzs: z.int(), confirmedUzs: z.int(), pendingUzs: z.int(), paidUzs: z.int() })
@@ -19,3 +22,34 @@ export const walletTxSchema = z
   })
   .meta({ id: 'WalletTx' });
 export type WalletTxView = z.output<typeof walletTxSchema>;
+
+export const adminWalletTxSchema = z
+  .object({ ...walletTxSchema.shape, reason: z.string().nullable() })
+  .meta({ id: 'AdminWalletTx' });
+export type AdminWalletTx = z.output<typeof adminWalletTxSchema>;
+
+export const adjustmentSchema = z
+  .object({
+    id: z.string(),
+    userId: z.string(),
+    kind: z.enum(ADJUSTMENT_KINDS).meta({ id: 'AdjustmentKind' }),
+    amountUzs: z.int(),
+    reason: z.string(),
+    sourceId: z.string().nullable().describe('The reversed installation or the service request.'),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'Adjustment' });
+
+export const adjustmentInputSchema = z
+  .object({
+    clientId: idSchema,
+    amountUzs: z
+      .int()
+      .min(-MAX_AMOUNT_UZS)
+      .max(MAX_AMOUNT_UZS)
+      .refine((amountUzs) => amountUzs !== 0, 'must not be 0')
+      .describe('Negative for a debit.'),
+    reason: noteSchema,
+  })
+  .meta({ id: 'AdjustmentInput' });
+export type AdjustmentInput = z.output<typeof adjustmentInputSchema>;

@@ -1,3 +1,17 @@
 export const SPENDING_ERROR_STATUSES = {
+  card_already_saved: 409,
+  payout_already_decided: 409,
+  payout_claimed: 409,
+  payout_claim_not_released: 409,
+  gift_cost_changed: 409,
+  gift_stock_changed: 409,
+  gift_order_already_decided: 409,
   insufficient_balance: 422,
+  card_limit_reached: 422,
+  payout_below_minimum: 422,
+  installer_blocked: 422,
+  negative_balance: 422,
+  reference_contains_card_number: 422,
+  gift_unavailable: 422,
+  gift_out_of_stock: 422,
 };
