@@ -1,6 +1,11 @@
 import { SESSION_COOKIE_NAME } from '../../middleware/authenticateRequest.js';
-import { adminLoginInputSchema, currentAdministratorSchema } from '../../schemas/administrators.js';
+import {
+  adminLoginInputSchema,
+  currentAdministratorSchema,
+  passwordChangeInputSchema,
+} from '../../schemas/administrators.js';
 import { noContentSchema } from '../../schemas/responses.js';
+import { changeOwnPassword } from '../../services/administrators/passwords.js';
 import { revokeSession, SESSION_TTL_SECONDS } from '../../services/auth/sessions.js';
 import { signInAdministrator } from '../../services/auth/signInAdministrator.js';
 import { defineRoute } from '../defineRoute.js';
@@ -45,5 +50,16 @@ export const adminAuthRoutes = [
     access: 'admin',
     response: currentAdministratorSchema,
     handler: ({ session }) => session.user,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/admin/me/password',
+    operationId: 'adminChangePassword',
+    summary: 'Change the own password and revoke the other sessions',
+    access: 'admin',
+    body: passwordChangeInputSchema,
+    response: noContentSchema,
+    handler: ({ context, session, body, ipAddress }) =>
+      changeOwnPassword(context, session, body, ipAddress),
   }),
 ];

@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { Op } from 'sequelize';
 import { selectOptionalRow } from '../../database/queries.js';
 import { runAfterCommit } from '../../database/transactions.js';
 import { Session } from '../../models/Session.js';
@@ -82,4 +83,19 @@ export async function revokeSession(context: ServiceContext, sessionId: string):
 export async function revokeUserSessions(context: ServiceContext, user: User): Promise<void> {
   await Session.destroy({ where: { authId: user.authId } });
   runAfterCommit(() => context.socketServer.in(getUserRoom(user.id)).disconnectSockets(true));
+}
+
+/** Like `revokeUserSessions`, but keeps the session `currentSessionId`. */
+export async function revokeOtherSessions(
+  context: ServiceContext,
+  user: User,
+  currentSessionId: string,
+): Promise<void> {
+  await Session.destroy({ where: { authId: user.authId, id: { [Op.ne]: currentSessionId } } });
+  runAfterCommit(() =>
+    context.socketServer
+      .in(getUserRoom(user.id))
+      .except(getSessionRoom(currentSessionId))
+      .disconnectSockets(true),
+  );
 }
