@@ -4,4 +4,9 @@ export const INSTALLATION_ERROR_STATUSES = {
   already_reviewed: 409,
   product_unavailable: 422,
   invalid_status_rules: 422,
+  import_too_many_rows: 413,
+  import_workbook_too_large: 413,
+  import_unreadable_file: 422,
+  import_no_serials: 422,
+  import_ambiguous_columns: 422,
 };

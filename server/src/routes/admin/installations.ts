@@ -2,12 +2,15 @@ import {
   adminInstallationQuerySchema,
   adminInstallationSchema,
   installationReviewSchema,
+  reviewQueueItemSchema,
+  reviewQueueQuerySchema,
 } from '../../schemas/adminInstallations.js';
 import { idParamsSchema, reasonBodySchema } from '../../schemas/fields.js';
 import { createPageSchema } from '../../schemas/pagination.js';
 import {
   getInstallationReview,
   listAdminInstallations,
+  listReviewQueue,
 } from '../../services/installations/adminInstallationQueries.js';
 import {
   approveInstallation,
@@ -17,6 +20,16 @@ import {
 import { defineRoute } from '../defineRoute.js';
 
 export const adminInstallationRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/admin/review-queue',
+    operationId: 'adminListReviewQueue',
+    summary: 'List pending installations, oldest first',
+    access: 'admin',
+    query: reviewQueueQuerySchema,
+    response: createPageSchema(reviewQueueItemSchema),
+    handler: ({ query }) => listReviewQueue(query),
+  }),
   defineRoute({
     method: 'get',
     path: '/admin/installations',

@@ -11,6 +11,8 @@ import { createBonusBreakdown, findBestPromo } from '../catalogue/bonus.js';
 import { listUnexpiredPromos } from '../catalogue/promoQueries.js';
 import { getStatusPctByLevel } from '../catalogue/statusRules.js';
 import { registerPhotos, runWithStoredPhotos, type StoredPhoto } from '../files/photoStorage.js';
+import { recordBackdatedPromo } from '../fraud/recordBackdatedPromo.js';
+import { recordPhotoHashes, scanPhotos } from '../fraud/similarPhotos.js';
 import { assertSameRequest } from '../idempotency/assertSameRequest.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { addWalletTx } from '../wallet/ledger.js';
@@ -51,13 +53,14 @@ async function insertInstallation(
   const submittedAt = resolveSubmittedAt(input.submittedAt, receivedAt);
   const product = await getAvailableProduct(input.productId, submittedAt);
   const statusPctByLevel = await getStatusPctByLevel();
+  const promos = await listUnexpiredPromos(submittedAt);
   const breakdown = createBonusBreakdown(
     {
       bonusBase: product.baseBonusUzs,
       statusLevel: user.statusLevel,
       statusPct: statusPctByLevel[user.statusLevel],
     },
-    findBestPromo(await listUnexpiredPromos(submittedAt), product.id, submittedAt),
+    findBestPromo(promos, product.id, submittedAt),
   );
 
   const installation = await Installation.create({
@@ -80,6 +83,7 @@ async function insertInstallation(
     refId: installation.id,
     title: product.modelName,
   });
+  await recordBackdatedPromo(installation, promos);
   return installation;
 }
 
@@ -89,11 +93,15 @@ async function saveSubmission(
   input: InstallationInput,
   photos: StoredPhoto[],
 ): Promise<Installation> {
+  const photoScan = await scanPhotos(context, { userId, serial: input.serial }, photos);
   try {
     return await runInTransaction(async () => {
       const user = await lockActiveInstaller(userId);
       const original = await findOriginalSubmission(userId, input);
-      return original ?? insertInstallation(context, user, input, photos);
+      if (original) return original;
+      const installation = await insertInstallation(context, user, input, photos);
+      await recordPhotoHashes(installation, photoScan);
+      return installation;
     });
   } catch (error) {
     if (!isUniqueViolation(error, 'installations_serial_key')) throw error;

@@ -1,0 +1,84 @@
+import { ApiError } from '../../errors/ApiError.js';
+import type { ImportRowError } from '../../schemas/factorySerials.js';
+import { isRoundedNumber, isSerialHeader, isSerialValue, parseSerial } from './cellValues.js';
+import { detectSheetLayout, type SheetLayout } from './detectSheetLayout.js';
+import { assertRowLimit, type ImportRow, type ImportSheet } from './importSheet.js';
+import type { ProductLookup } from './productLookup.js';
+
+const MAX_ROW_ERROR_COUNT = 1_000;
+const MAX_ERROR_VALUE_LENGTH = 60;
+
+export interface SerialList {
+  productIdBySerial: Map<string, string | null>;
+  /** Valid, repeated and invalid rows, without titles and headers. */
+  rowCount: number;
+  invalidCount: number;
+  rowErrors: ImportRowError[];
+  skippedSheetNames: string[];
+}
+
+type CellError = Pick<ImportRowError, 'code' | 'value'>;
+
+/** A serial above the header counts as data, so that it is reported instead of being dropped. */
+function isDataRow({ rowNumber, cells }: ImportRow, layout: SheetLayout): boolean {
+  const serialCell = cells[layout.serialColumnIndex] ?? '';
+  if (rowNumber < layout.firstDataRowNumber) return isSerialValue(serialCell);
+  return !isSerialHeader(serialCell);
+}
+
+/** Adds the row's serial to `list`, or returns why the row is invalid. */
+function addRow(
+  list: SerialList,
+  { rowNumber, cells }: ImportRow,
+  { serialColumnIndex, modelColumnIndex, firstDataRowNumber }: SheetLayout,
+  products: ProductLookup,
+): CellError | null {
+  const value = cells[serialColumnIndex] ?? '';
+  if (rowNumber < firstDataRowNumber) return { code: 'serial_above_header', value };
+  if (value === '') return { code: 'missing_serial', value };
+  const serial = parseSerial(value);
+  if (!serial) return { code: isRoundedNumber(value) ? 'rounded_serial' : 'invalid_serial', value };
+
+  const modelCell = modelColumnIndex === undefined ? '' : (cells[modelColumnIndex] ?? '');
+  const productId = modelCell === '' ? null : products.findProductId(modelCell);
+  if (productId === undefined) return { code: 'unknown_model', value: modelCell };
+  const previousProductId = list.productIdBySerial.get(serial);
+  if (productId && previousProductId && productId !== previousProductId) {
+    return { code: 'conflicting_model', value: modelCell };
+  }
+  list.productIdBySerial.set(serial, previousProductId ?? productId);
+  return null;
+}
+
+function addRowError(list: SerialList, error: ImportRowError): void {
+  list.invalidCount += 1;
+  if (list.rowErrors.length < MAX_ROW_ERROR_COUNT) {
+    list.rowErrors.push({ ...error, value: error.value.slice(0, MAX_ERROR_VALUE_LENGTH) });
+  }
+}
+
+export function parseSerialList(sheets: ImportSheet[], products: ProductLookup): SerialList {
+  const list: SerialList = {
+    productIdBySerial: new Map(),
+    rowCount: 0,
+    invalidCount: 0,
+    rowErrors: [],
+    skippedSheetNames: [],
+  };
+  for (const { name: sheetName, rows } of sheets) {
+    const layout = detectSheetLayout(rows, products);
+    if (!layout) {
+      if (sheetName !== null) list.skippedSheetNames.push(sheetName);
+      continue;
+    }
+    const dataRows = rows.filter((row) => isDataRow(row, layout));
+    list.rowCount += dataRows.length;
+    assertRowLimit(list.rowCount);
+    for (const row of dataRows) {
+      const error = addRow(list, row, layout, products);
+      if (error) addRowError(list, { sheetName, rowNumber: row.rowNumber, ...error });
+    }
+  }
+  if (list.rowCount === 0) throw new ApiError('import_no_serials', 'File contains no serials');
+  return list;
+}
