@@ -27,7 +27,8 @@ function CameraPreview({ isTorchOn, onBarcode, onError }: CameraPreviewProps): R
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SETTINGS}
-      onBarcodeScanned={onBarcode}
+      // On Android `data` is ML Kit's display value; `raw` keeps the GS1 separators.
+      onBarcodeScanned={({ type, data, raw }) => onBarcode({ type, data: raw ?? data })}
       onMountError={onError}
     />
   );
