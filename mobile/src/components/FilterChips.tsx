@@ -1,5 +1,5 @@
 import { colors } from '@mohir-usta/common/colors';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, layout, MIN_TOUCH_SIZE, radii, spacing } from '../constants/layout';
 import { Text } from './Text';
@@ -16,19 +16,29 @@ export function FilterChips<Value>({
   selectedValue,
   onSelect,
 }: ChoiceProps<Value>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** Scrolls toward the nearer end, which brings a partly hidden chip into view. */
+  function selectOption(value: Value, index: number): void {
+    if (index < options.length / 2) scrollRef.current?.scrollTo({ x: 0 });
+    else scrollRef.current?.scrollToEnd();
+    onSelect(value);
+  }
+
   return (
     <View role="tablist">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        {options.map(({ value, label }) => (
+        {options.map(({ value, label }, index) => (
           <Touchable
             key={label}
             role="tab"
             aria-selected={value === selectedValue}
-            onPress={() => onSelect(value)}
+            onPress={() => selectOption(value, index)}
             style={[layout.centered, styles.chip, value === selectedValue && styles.selectedChip]}
           >
             <Text variant="bodyStrong" color={value === selectedValue ? 'onPrimary' : 'text'}>

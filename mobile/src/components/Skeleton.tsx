@@ -15,7 +15,12 @@ interface SkeletonProps {
 export function Skeleton({ hasHero = false, rowCount = 5 }: SkeletonProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('general.loading')} style={styles.container}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('general.loading')}
+      style={rowCount > 0 && styles.container}
+    >
       {hasHero && (
         <HeroCard style={[layout.centered, styles.hero]}>
           <ActivityIndicator size="large" color={colors.accent} />

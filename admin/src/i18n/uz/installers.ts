@@ -6,6 +6,7 @@ export const installers = {
   pendingCount: 'Tekshiruvda',
   rejectedCount: 'Rad etilgan',
   registeredAt: 'Ro‘yxatdan o‘tgan',
+  registeredOn: '{{date}}dan beri',
   history: '{{confirmedCount}} tasdiqlangan, {{rejectedCount}} rad etilgan',
   empty: {
     title: 'Hali ustalar yo‘q',

@@ -3,10 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
 import { radii } from '../../constants/layout';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { Icon, type IconName } from '../Icon';
 import { HeaterTile } from './HeaterTile';
 
-const SIZE = 160;
+const REGULAR_SIZE = 160;
+/** Leaves room for the state's action on a small phone. */
+const COMPACT_SIZE = 116;
 
 export interface IllustrationProps {
   subject: IconName | 'heater';
@@ -15,14 +18,15 @@ export interface IllustrationProps {
 
 /** The picture of an empty, error or result state: the heater, or a card that bears an icon. */
 export function Illustration({ subject, tone = 'accent' }: IllustrationProps): ReactNode {
+  const size = useIsCompactWidth() ? COMPACT_SIZE : REGULAR_SIZE;
   if (subject === 'heater')
-    return <HeaterTile size={SIZE} fill="accentBorder" borderRadius={radii.pill} />;
+    return <HeaterTile size={size} fill="accentBorder" borderRadius={radii.pill} />;
 
   const { text } = toneColors[tone];
   const toneColor = tone === 'accent' ? colors.accent : colors[text];
   return (
     <View>
-      <Svg width={SIZE} height={SIZE} viewBox="0 0 160 160">
+      <Svg width={size} height={size} viewBox="0 0 160 160">
         <Circle cx={80} cy={80} r={78} fill={toneColor} opacity={0.15} />
         <Rect
           x={44}
@@ -44,11 +48,13 @@ export function Illustration({ subject, tone = 'accent' }: IllustrationProps): R
         />
         <Circle cx={139} cy={98} r={4} fill={toneColor} />
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={subject} size={46} color={text} />
+      <View style={[styles.icon, { top: size * 0.28 }]}>
+        <Icon name={subject} size={size * 0.29} color={text} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ icon: { position: 'absolute', top: 45, left: 57 } });
+const styles = StyleSheet.create({
+  icon: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
+});

@@ -28,7 +28,7 @@ export function Shortcuts(): ReactNode {
           onPress={() => navigation.navigate(route)}
           style={isCompact ? styles.halfCell : layout.fill}
         >
-          <Card style={styles.card}>
+          <Card style={[styles.card, isCompact && styles.horizontalCard]}>
             <Icon name={icon} size={26} color={color} />
             <Text variant="small" numberOfLines={1}>
               {t(`home.shortcuts.${route}`)}
@@ -43,6 +43,7 @@ export function Shortcuts(): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   halfCell: { flexGrow: 1, flexBasis: '45%' },
+  horizontalCard: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
   card: {
     alignItems: 'center',
     gap: spacing.xs,

@@ -5,12 +5,14 @@ import { Photo } from '../../components/photos/Photo';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { layout, spacing } from '../../constants/layout';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useAppNavigation } from '../../navigation/routes';
 import { InstallationStateChip } from './InstallationStateChip';
 import type { InstallationSummary } from './useInstallationSummaries';
 
 export function InstallationRow({ summary }: { summary: InstallationSummary }): ReactNode {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactWidth();
   const { id, serial, modelName, bonusTotal, state, photos } = summary;
   const isUnsent = state === 'queued' || state === 'refused';
   const isCancelled = state === 'rejected' || state === 'refused';
@@ -38,7 +40,7 @@ export function InstallationRow({ summary }: { summary: InstallationSummary }): 
             {formatNumber(bonusTotal)}
           </Text>
         </View>
-        <View style={[layout.spreadRow, styles.details]}>
+        <View style={[!isCompact && layout.spreadRow, styles.details]}>
           <Text variant="caption" color="textSecondary">
             {serial}
           </Text>

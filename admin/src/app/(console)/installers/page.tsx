@@ -1,7 +1,7 @@
 'use client';
 
 import { formatNumber } from '@mohir-usta/common/amounts';
-import { formatRelativeDay } from '@mohir-usta/common/dates';
+import { formatDate } from '@mohir-usta/common/dates';
 import { formatInstallerName } from '@mohir-usta/common/names';
 import { formatPhone } from '@mohir-usta/common/phone';
 import { Users } from 'lucide-react';
@@ -74,7 +74,15 @@ export default function InstallersPage(): ReactNode {
               />
             ),
           },
-          { header: t('general.region'), renderCell: (installer) => installer.regionName },
+          {
+            header: t('general.region'),
+            renderCell: ({ regionName, createdAt }) => (
+              <RecordSummary
+                title={regionName}
+                caption={t('installers.registeredOn', { date: formatDate(createdAt) })}
+              />
+            ),
+          },
           {
             header: t('installers.level'),
             renderCell: (installer) => <StatusBadge level={installer.statusLevel} />,
@@ -85,17 +93,14 @@ export default function InstallersPage(): ReactNode {
             renderCell: (installer) => formatNumber(installer.confirmedCount),
           },
           {
-            header: t('installers.registeredAt'),
-            renderCell: (installer) => formatRelativeDay(installer.createdAt),
+            header: t('general.state'),
+            renderCell: (installer) => <AccountStateBadge state={installer.accountState} />,
           },
           {
-            header: t('general.state'),
-            renderCell: ({ id, accountState }) => (
-              <span className="flex flex-wrap items-center gap-2">
-                <AccountStateBadge state={accountState} />
-                {accountState === 'pending' && <ActivateButton installerId={id} size="small" />}
-              </span>
-            ),
+            header: t('general.actions'),
+            isRightAligned: true,
+            renderCell: ({ id, accountState }) =>
+              accountState === 'pending' && <ActivateButton installerId={id} size="small" />,
           },
         ]}
       />
