@@ -4,10 +4,12 @@ import { createApp } from '../src/app.js';
 import { API_BASE_PATH } from '../src/config/appConfig.js';
 import type { ServiceContext } from '../src/services/ServiceContext.js';
 import { normalizePhone } from '../src/text/phone.js';
+import type { FakePushGateway } from './FakePushGateway.js';
 import type { FakeSmsGateway } from './FakeSmsGateway.js';
 
 interface Fakes {
   smsGateway: FakeSmsGateway;
+  pushGateway: FakePushGateway;
 }
 
 /** Wraps the application with the routes that expose what the fakes recorded. */
@@ -21,6 +23,9 @@ export function createDevApp(context: ServiceContext, fakes: Fakes): Express {
         ? messages.filter((message) => message.phone === normalizePhone(phone))
         : messages,
     );
+  });
+  devRouter.get('/push-messages', (_request, response) => {
+    response.json(fakes.pushGateway.messages);
   });
 
   const app = express();

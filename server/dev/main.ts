@@ -5,6 +5,7 @@ import { baseEnvironmentSchema, parseEnvironment } from '../src/config/environme
 import { migrateDatabase } from '../src/database/migrateDatabase.js';
 import { connectDatabase } from '../src/database/sequelize.js';
 import { DirectoryFileStorage } from '../src/gateways/DirectoryFileStorage.js';
+import { startJobRunner } from '../src/jobs/startJobRunner.js';
 import { User } from '../src/models/User.js';
 import { startServer } from '../src/startServer.js';
 import { stopOnSignal } from '../src/stopOnSignal.js';
@@ -12,7 +13,9 @@ import { systemClock } from '../src/time/Clock.js';
 import { createDevApp } from './createDevApp.js';
 import { createDatabaseIfMissing } from './databaseManagement.js';
 import { loadDemoData } from './demo/loadDemoData.js';
+import { settleNotifications } from './demo/settleNotifications.js';
 import { DEV_CONFIG } from './devConfig.js';
+import { FakePushGateway } from './FakePushGateway.js';
 import { FakeSmsGateway } from './FakeSmsGateway.js';
 import logins from './logins.json' with { type: 'json' };
 import { getUploadDirectory } from './uploadDirectory.js';
@@ -36,7 +39,10 @@ await runEntryPoint(async () => {
   await connectDatabase(DATABASE_URL);
   await migrateDatabase(DATABASE_URL);
 
-  const fakes = { smsGateway: new FakeSmsGateway(createLogger('info')) };
+  const fakes = {
+    smsGateway: new FakeSmsGateway(createLogger('info')),
+    pushGateway: new FakePushGateway(createLogger('info')),
+  };
   const dependencies = {
     ...fakes,
     config: DEV_CONFIG,
@@ -44,7 +50,10 @@ await runEntryPoint(async () => {
     logger: createLogger('warn'),
     fileStorage: new DirectoryFileStorage(getUploadDirectory(DATABASE_URL)),
   };
-  if ((await User.count()) === 0) await loadDemoData(dependencies);
+  if ((await User.count()) === 0) {
+    await loadDemoData(dependencies);
+    await settleNotifications();
+  }
 
   const server = await startServer({
     port: PORT,
@@ -52,6 +61,6 @@ await runEntryPoint(async () => {
     dependencies,
     createApp: (context) => createDevApp(context, fakes),
   });
-  stopOnSignal(server);
+  stopOnSignal(server, await startJobRunner(server.context, DATABASE_URL));
   printAddressesAndLogins(server.port);
 });

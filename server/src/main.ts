@@ -5,7 +5,9 @@ import { parseEnvironment, productionEnvironmentSchema } from './config/environm
 import { PRODUCTION_RATE_LIMITS, SMS_RESEND_INTERVAL_SECONDS } from './config/rateLimits.js';
 import { connectDatabase } from './database/sequelize.js';
 import { DirectoryFileStorage } from './gateways/DirectoryFileStorage.js';
+import { GorushPushGateway } from './gateways/GorushPushGateway.js';
 import { KannelSmsGateway } from './gateways/KannelSmsGateway.js';
+import { startJobRunner } from './jobs/startJobRunner.js';
 import { startServer } from './startServer.js';
 import { stopOnSignal } from './stopOnSignal.js';
 import { systemClock } from './time/Clock.js';
@@ -37,8 +39,15 @@ await runEntryPoint(async () => {
         password: environment.KANNEL_PASSWORD,
         sender: environment.KANNEL_SENDER,
       }),
+      pushGateway: environment.GORUSH_URL
+        ? new GorushPushGateway({
+            baseUrl: environment.GORUSH_URL,
+            bearerToken: environment.GORUSH_BEARER_TOKEN,
+            iosBundleId: environment.IOS_BUNDLE_ID,
+          })
+        : null,
     },
   });
-  stopOnSignal(server);
+  stopOnSignal(server, await startJobRunner(server.context, environment.DATABASE_URL));
   logger.info({ port: server.port }, 'Server is listening');
 });

@@ -22,6 +22,9 @@ export const productionEnvironmentSchema = baseEnvironmentSchema.extend({
   KANNEL_USERNAME: z.string().min(1),
   KANNEL_PASSWORD: z.string().min(1),
   KANNEL_SENDER: z.string().min(1),
+  GORUSH_URL: z.union([z.url({ protocol: /^https?$/ }), z.literal('')]).optional(),
+  GORUSH_BEARER_TOKEN: z.string().optional(),
+  IOS_BUNDLE_ID: z.string().min(1).default('uz.mohirusta.app'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

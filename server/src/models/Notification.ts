@@ -21,6 +21,12 @@ export const NOTIFICATION_TYPES = [
   'gift_order_cancelled',
   'balance_adjusted',
   'chat_reply',
+  'service_request_opened',
+  'service_request_updated',
+  'service_request_released',
+  'service_request_cancelled',
+  'service_fee_approved',
+  'service_fee_declined',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
@@ -29,7 +35,9 @@ export class Notification extends Model<
   InferCreationAttributes<Notification>
 > {
   declare id: CreationOptional<string>;
-  declare userId: string;
+  /** Exactly one of `userId` and `regionId` is set. */
+  declare userId: string | null;
+  declare regionId: string | null;
   declare type: NotificationType;
   /** The record that a tap opens. */
   declare refId: string | null;
@@ -43,6 +51,7 @@ Notification.init(
   {
     id: createIdColumn(),
     userId: DataTypes.UUID,
+    regionId: DataTypes.TEXT,
     type: DataTypes.TEXT,
     refId: DataTypes.UUID,
     title: DataTypes.TEXT,

@@ -2,6 +2,8 @@ import { notificationSchema, type NotificationView } from '../schemas/notificati
 
 export interface NotificationServerEvents {
   'notification:created': (notification: NotificationView) => void;
+  'open-requests:changed': () => void;
+  'assigned-requests:changed': () => void;
 }
 
 /** The payload schemas that the OpenAPI document lists as components. */

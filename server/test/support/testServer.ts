@@ -6,6 +6,7 @@ import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { dropDatabase } from '../../dev/databaseManagement.js';
 import { DEV_CONFIG } from '../../dev/devConfig.js';
 import { FakeClock } from '../../dev/FakeClock.js';
+import { FakePushGateway } from '../../dev/FakePushGateway.js';
 import { FakeSmsGateway } from '../../dev/FakeSmsGateway.js';
 import { createApp } from '../../src/app.js';
 import { API_BASE_PATH } from '../../src/config/appConfig.js';
@@ -43,6 +44,7 @@ function createTestDependencies() {
       rateLimits: structuredClone(PRODUCTION_RATE_LIMITS),
     },
     smsGateway: new FakeSmsGateway(),
+    pushGateway: new FakePushGateway(),
   };
 }
 

@@ -7,6 +7,7 @@ import { describeChanges } from '../audit/describeChanges.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { createNotification } from '../notifications/createNotification.js';
 import type { ServiceContext } from '../ServiceContext.js';
+import { releaseTakenRequests } from '../serviceRequests/releaseRequest.js';
 import { lockInstaller } from './accountGuards.js';
 import { getInstallerDetail } from './installerQueries.js';
 import { updateRegionRoom } from './updateRegionRoom.js';
@@ -93,6 +94,7 @@ export function blockInstaller(
       targetState: 'blocked',
       reason,
     });
+    await releaseTakenRequests(context, userId, { actorId, reason: 'Usta hisobi bloklandi.' });
     await createNotification(context, userId, { type: 'account_blocked', reason });
     return getInstallerDetail(userId);
   });

@@ -4,6 +4,7 @@ import { describeChanges } from '../audit/describeChanges.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { revokeUserSessions } from '../auth/sessions.js';
 import type { ServiceContext } from '../ServiceContext.js';
+import { releaseTakenRequests } from '../serviceRequests/releaseRequest.js';
 import { lockUndeletedInstaller, rethrowPhoneConflict } from './accountGuards.js';
 import { getInstallerDetail } from './installerQueries.js';
 import { assertRegionExists } from './regions.js';
@@ -30,6 +31,9 @@ export function updateInstaller(
     await user.update(input);
     if (user.phone !== previousPhone) await revokeUserSessions(context, user);
     updateRegionRoom(context, user, previousRegionId);
+    if (user.regionId !== previousRegionId) {
+      await releaseTakenRequests(context, userId, { actorId, reason: 'Usta hududi o‘zgardi.' });
+    }
     return getInstallerDetail(userId);
   }).catch(rethrowPhoneConflict);
 }

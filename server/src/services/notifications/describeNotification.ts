@@ -13,7 +13,13 @@ export type NotificationEvent =
   | { type: 'gift_order_handed'; refId: string; giftName: string }
   | { type: 'gift_order_cancelled'; refId: string; giftName: string; reason: string }
   | { type: 'balance_adjusted'; refId: string; amountUzs: number; reason: string }
-  | { type: 'chat_reply' };
+  | { type: 'chat_reply' }
+  | { type: 'service_request_opened'; refId: string; number: number; feeUzs: number }
+  | { type: 'service_request_updated'; refId: string; number: number }
+  | { type: 'service_request_released'; refId: string; number: number; reason: string }
+  | { type: 'service_request_cancelled'; refId: string; number: number; reason: string }
+  | { type: 'service_fee_approved'; refId: string; number: number; feeUzs: number }
+  | { type: 'service_fee_declined'; refId: string; number: number; reason: string };
 
 const STATUS_LEVEL_NAMES: Record<StatusLevel, string> = {
   bronze: 'Bronza',
@@ -66,5 +72,26 @@ export function describeNotification(event: NotificationEvent): { title: string;
       };
     case 'chat_reply':
       return { title: 'Yordam xizmati javob berdi', body: 'Javobni o‘qish uchun suhbatni oching.' };
+    case 'service_request_opened':
+      return {
+        title: 'Hududingizda yangi buyurtma',
+        body: `№ ${event.number}: xizmat haqi ${formatUzs(event.feeUzs)}.`,
+      };
+    case 'service_request_updated':
+      return {
+        title: 'Buyurtma o‘zgardi',
+        body: `№ ${event.number}: manzil, telefon va muammoni qayta tekshiring.`,
+      };
+    case 'service_request_released':
+      return { title: 'Buyurtma sizdan olindi', body: `№ ${event.number}: ${event.reason}` };
+    case 'service_request_cancelled':
+      return { title: 'Buyurtma bekor qilindi', body: `№ ${event.number}: ${event.reason}` };
+    case 'service_fee_approved':
+      return {
+        title: 'Xizmat haqi tasdiqlandi',
+        body: `№ ${event.number}: hamyoningizga ${formatUzs(event.feeUzs)} tushdi.`,
+      };
+    case 'service_fee_declined':
+      return { title: 'Xizmat haqi rad etildi', body: `№ ${event.number}: ${event.reason}` };
   }
 }

@@ -1,0 +1,13 @@
+import type { CronItem, TaskList } from 'graphile-worker';
+import type { ServiceContext } from '../services/ServiceContext.js';
+import { SEND_PUSH_TASK, sendPush } from './sendPush.js';
+
+/** The schedule of recurring tasks, in UTC. One node runs each occurrence. */
+export const CRON_ITEMS: CronItem[] = [];
+
+/** A task that throws is retried with exponential backoff, 25 times over about four days. */
+export function createTaskList(context: ServiceContext): TaskList {
+  return {
+    [SEND_PUSH_TASK]: (jobPayload) => sendPush(context, jobPayload),
+  };
+}
