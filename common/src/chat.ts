@@ -29,6 +29,7 @@ export function isFirstOfDay(
   previousMessage: { createdAt: string } | undefined,
 ): boolean {
   return (
-    !previousMessage || getTashkentDay(previousMessage.createdAt) < getTashkentDay(message.createdAt)
+    !previousMessage ||
+    getTashkentDay(previousMessage.createdAt) < getTashkentDay(message.createdAt)
   );
 }

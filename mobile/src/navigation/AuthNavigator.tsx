@@ -8,6 +8,8 @@ import { CompleteRegistrationScreen } from '../screens/auth/CompleteRegistration
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { PrivacyPolicyScreen } from '../screens/more/PrivacyPolicyScreen';
+import { ProgramRulesScreen } from '../screens/more/ProgramRulesScreen';
 import { useSessionStore } from '../store/SessionProvider';
 import { navigationTheme } from './navigationTheme';
 import type { AuthRoutes } from './routes';
@@ -28,6 +30,8 @@ export function AuthNavigator(): ReactNode {
           <AuthStack.Screen name="SignIn" component={SignInScreen} />
           <AuthStack.Screen name="VerifyCode" component={VerifyCodeScreen} />
           <AuthStack.Screen name="CompleteRegistration" component={CompleteRegistrationScreen} />
+          <AuthStack.Screen name="ProgramRules" component={ProgramRulesScreen} />
+          <AuthStack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
         </AuthStack.Navigator>
       </NavigationContainer>
     </QueryClientProvider>

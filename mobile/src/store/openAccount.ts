@@ -1,9 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { subscribeToChatEvents } from '../api/chatCache';
 import { createQueryClient, CURRENT_USER_QUERY_KEY } from '../api/createQueryClient';
 import type { SignInResult, StatusLevel } from '../api/generated/types.gen';
 import { persistQueryCache } from '../api/queryCachePersistence';
 import type { AppDependencies } from '../services/dependencies';
 import { openSocket, type AppSocket } from '../services/socket/openSocket';
+import { createChatOutbox, type ChatOutbox } from './chat/chatOutbox';
+import { loadOutboxStore, type OutboxStore } from './chat/outboxStore';
 import { loadPersistedStore, type PersistedStore } from './persistedStore';
 import { createScanDraft, type ScanDraftActions } from './submissions/scanDraft';
 import { loadSubmissionStore, type SubmissionStore } from './submissions/submissionStore';
@@ -16,6 +19,8 @@ export interface Account {
   submissionStore: SubmissionStore;
   scanDraft: ScanDraftActions;
   uploadQueue: UploadQueue;
+  outboxStore: OutboxStore;
+  chatOutbox: ChatOutbox;
   /** The last status level that the installer has seen. */
   seenLevelStore: PersistedStore<{ statusLevel: StatusLevel }>;
   close(): void;
@@ -26,8 +31,9 @@ export async function openAccount(
   { token, user }: SignInResult,
 ): Promise<Account> {
   const queryClient = createQueryClient();
-  const [submissionStore, seenLevelStore, stopPersistingCache] = await Promise.all([
+  const [submissionStore, outboxStore, seenLevelStore, stopPersistingCache] = await Promise.all([
     loadSubmissionStore(dependencies.storage, user.id),
+    loadOutboxStore(dependencies.storage, user.id),
     loadPersistedStore(dependencies.storage, {
       key: `seen-level:${user.id}`,
       version: 1,
@@ -42,6 +48,11 @@ export async function openAccount(
     // If the session is revoked, this request's 401 signs the user out.
     onRefused: () => void queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY }),
   });
+  subscribeToChatEvents(socket, queryClient);
+  const chatOutbox = createChatOutbox(
+    { threadId: user.id, store: outboxStore, socket, queryClient },
+    dependencies,
+  );
 
   return {
     queryClient,
@@ -49,10 +60,13 @@ export async function openAccount(
     submissionStore,
     scanDraft: createScanDraft(submissionStore, dependencies),
     uploadQueue,
+    outboxStore,
+    chatOutbox,
     seenLevelStore,
     close() {
       closeSocket();
       uploadQueue.stop();
+      chatOutbox.stop();
       stopPersistingCache();
       queryClient.clear();
     },

@@ -1,4 +1,6 @@
 export const account = {
+  consent:
+    'Davom etib, <rules>dastur qoidalari</rules> va <policy>maxfiylik siyosati</policy>ga rozilik bildirasiz.',
   pending: {
     title: 'Faollashtirish kutilmoqda',
     text: 'Arizangiz qabul qilindi. Odatda hisob bir ish kuni ichida faollashtiriladi.',

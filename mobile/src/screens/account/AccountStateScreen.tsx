@@ -2,6 +2,7 @@ import { formatDateTime } from '@mohir-usta/common/dates';
 import { formatPhone } from '@mohir-usta/common/phone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnreadReplyCount } from '../../api/chat';
 import { useCurrentUserQuery } from '../../api/currentUser';
 import { BrandHeader } from '../../components/BrandHeader';
 import { Button } from '../../components/Button';
@@ -60,6 +61,7 @@ export function AccountStateScreen({ navigation }: AppScreenProps<'AccountState'
   const { t } = useTranslation();
   const { fullName, phone } = useCurrentUser();
   const userQuery = useCurrentUserQuery();
+  const unreadCount = useUnreadReplyCount();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   return (
@@ -79,7 +81,11 @@ export function AccountStateScreen({ navigation }: AppScreenProps<'AccountState'
         <Button
           variant="primary"
           icon="support-agent"
-          label={t('account.support')}
+          label={
+            unreadCount > 0
+              ? `${t('account.support')} · ${t('chat.unreadCount', { count: unreadCount })}`
+              : t('account.support')
+          }
           onPress={() => navigation.navigate('SupportChat')}
         />
       }

@@ -5,6 +5,7 @@ import type { RegistrationInput } from '../../api/generated/types.gen';
 import { FullNameField } from '../../components/form/FullNameField';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { AuthLayout } from './AuthLayout';
+import { ConsentText } from './ConsentText';
 import { PhoneField } from './PhoneField';
 import { RegionField } from './RegionField';
 import { RequestCodeButton } from './RequestCodeButton';
@@ -26,6 +27,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactNo
       <FullNameField control={control} name="fullName" />
       <PhoneField control={control} name="phone" />
       <RegionField control={control} name="regionId" />
+      <ConsentText />
       <RequestCodeButton handleSubmit={handleSubmit} />
     </AuthLayout>
   );

@@ -48,6 +48,12 @@ export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactN
         <Text variant="caption" color="textSecondary">
           {t('more.profile.readOnlyHint')}
         </Text>
+        <Button
+          variant="outline"
+          icon="support-agent"
+          label={t('more.profile.contactSupport')}
+          onPress={() => navigation.navigate('SupportChat')}
+        />
       </ScrollBody>
     </Screen>
   );

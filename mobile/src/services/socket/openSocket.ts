@@ -1,6 +1,6 @@
+import { SOCKET_OPTIONS } from '@mohir-usta/common/chat';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
-import { API_BASE_PATH } from '../../api/configureApiClient';
 import type { ChatClientEvents, ChatServerEvents } from './chatEvents';
 import type { NotificationServerEvents } from './notificationEvents';
 
@@ -21,11 +21,8 @@ export function openSocket({ apiOrigin, token, onRefused }: SocketOptions): {
   closeSocket(): void;
 } {
   const socket: AppSocket = io(apiOrigin, {
-    path: `${API_BASE_PATH}/socket.io`,
-    addTrailingSlash: false,
-    transports: ['websocket'],
+    ...SOCKET_OPTIONS,
     auth: { token },
-    forceNew: true,
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
   let retryTimer: ReturnType<typeof setTimeout> | undefined;

@@ -21,7 +21,11 @@ function MessageImage({ imageUrl }: { imageUrl: string }): ReactNode {
       </button>
       {isOpen && (
         <Dialog width="wide" title={t('support.image')} onClose={() => setIsOpen(false)}>
-          <img src={imageUrl} alt={t('support.image')} className="mx-auto max-h-[75vh] rounded-xl" />
+          <img
+            src={imageUrl}
+            alt={t('support.image')}
+            className="mx-auto max-h-[75vh] rounded-xl"
+          />
         </Dialog>
       )}
     </>
