@@ -20,6 +20,7 @@ export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const version = Constants.expoConfig?.version;
   return (
     <Screen title={t('more.title')}>
       <ScrollBody>
@@ -63,9 +64,11 @@ export function MoreScreen(): ReactNode {
             onPress={() => setIsSignOutOpen(true)}
           />
         </RowGroup>
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('more.version', { version: Constants.expoConfig?.version })}
-        </Text>
+        {version !== undefined && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('more.version', { version })}
+          </Text>
+        )}
       </ScrollBody>
       {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
