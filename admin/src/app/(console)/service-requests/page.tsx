@@ -1,0 +1,130 @@
+'use client';
+
+import { formatNumber } from '@mohir-usta/common/amounts';
+import { formatAge } from '@mohir-usta/common/dates';
+import { formatInstallerName } from '@mohir-usta/common/names';
+import { formatPhone } from '@mohir-usta/common/phone';
+import type { TFunction } from 'i18next';
+import { Plus, Wrench } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AdminServiceRequest } from '@/api/generated/types.gen';
+import { useRegionOptions } from '@/api/regions';
+import { useServiceRequests, type ServiceRequestFilters } from '@/api/serviceRequests';
+import { Button } from '@/components/Button';
+import { createOptions } from '@/components/form/Select';
+import { Page } from '@/components/Page';
+import { RecordSummary } from '@/components/RecordSummary';
+import { StateView } from '@/components/StateView';
+import { DataTable, type Column } from '@/components/table/DataTable';
+import { SearchFilter } from '@/components/table/SearchFilter';
+import { SelectFilter } from '@/components/table/SelectFilter';
+import { useUrlFilters } from '@/hooks/useUrlFilters';
+import { RequestBadges } from './RequestBadges';
+import { RequestDialog } from './RequestDialog';
+
+function listColumns(t: TFunction): Column<AdminServiceRequest>[] {
+  return [
+    {
+      header: t('service.request'),
+      renderCell: ({ id, number, problem }) => (
+        <RecordSummary
+          title={t('serviceRequestTitle', { number })}
+          href={`/service-requests/${id}`}
+          caption={<span className="line-clamp-1 max-w-56 wrap-anywhere">{problem}</span>}
+        />
+      ),
+    },
+    {
+      header: t('service.customer'),
+      renderCell: ({ customerName, customerPhone }) => (
+        <RecordSummary
+          title={customerName}
+          caption={<span className="whitespace-nowrap">{formatPhone(customerPhone)}</span>}
+        />
+      ),
+    },
+    {
+      header: t('general.region'),
+      renderCell: ({ regionName, createdAt }) => (
+        <RecordSummary title={regionName} caption={formatAge(createdAt)} />
+      ),
+    },
+    {
+      header: t('general.state'),
+      renderCell: (request) => (
+        <>
+          <RequestBadges request={request} />
+          {request.installerName !== null && (
+            <span className="mt-0.5 block text-sm text-text-secondary">
+              {formatInstallerName(request.installerName)}
+            </span>
+          )}
+        </>
+      ),
+    },
+    {
+      header: t('service.fee'),
+      isRightAligned: true,
+      renderCell: ({ feeUzs, feePayer }) => (
+        <>
+          {formatNumber(feeUzs)}
+          <span className="block text-sm font-normal text-text-secondary">
+            {t(`feePayer.${feePayer}`)}
+          </span>
+        </>
+      ),
+    },
+  ];
+}
+
+export default function ServiceRequestsPage(): ReactNode {
+  const { t } = useTranslation();
+  const list = useServiceRequests(
+    useUrlFilters<ServiceRequestFilters>(['search', 'state', 'regionId', 'feeState']),
+  );
+  const regionOptions = useRegionOptions();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  return (
+    <Page
+      title={t('shell.pages.service')}
+      subtitle={t('service.subtitle')}
+      actions={
+        <Button icon={Plus} onClick={() => setIsDialogOpen(true)}>
+          {t('service.add')}
+        </Button>
+      }
+    >
+      <DataTable
+        label={t('shell.pages.service')}
+        list={list}
+        columns={listColumns(t)}
+        emptyState={
+          <StateView
+            icon={Wrench}
+            title={t('service.empty.title')}
+            text={t('service.empty.text')}
+          />
+        }
+        toolbar={
+          <>
+            <SearchFilter label={t('service.search')} />
+            <SelectFilter
+              name="state"
+              label={t('general.state')}
+              options={createOptions(t('serviceRequestState', { returnObjects: true }))}
+            />
+            <SelectFilter name="regionId" label={t('general.region')} options={regionOptions} />
+            <SelectFilter
+              name="feeState"
+              label={t('service.feeFilter')}
+              options={createOptions(t('feeState', { returnObjects: true }))}
+            />
+          </>
+        }
+      />
+      {isDialogOpen && <RequestDialog onClose={() => setIsDialogOpen(false)} />}
+    </Page>
+  );
+}
