@@ -5,7 +5,7 @@ import { getSeededFraction } from './getSeededFraction.js';
 const TILE_SIZE = 80;
 const TILES_PER_SIDE = 9;
 const IMAGE_SIZE = TILE_SIZE * TILES_PER_SIDE;
-const WALL_COLORS = ['#C3CFE0', '#DCCDB6', '#BBD6D0', '#D9C7C2', '#C9CFD6', '#BCD3E6'];
+const WALL_COLORS = ['#AEBED6', '#D0BC9E', '#A3C8C0', '#CDB4AD', '#B5BDC8', '#A3C2DD'];
 
 /** Each tile has its own shade, so two photos differ for the similar-photo check. */
 function drawTiles(seed: string): string {
@@ -16,7 +16,7 @@ function drawTiles(seed: string): string {
   return Array.from({ length: TILES_PER_SIDE ** 2 }, (_, index) => {
     const x = (index % TILES_PER_SIDE) * TILE_SIZE + 1;
     const y = Math.floor(index / TILES_PER_SIDE) * TILE_SIZE + 1;
-    const opacity = 0.5 + getSeededFraction(`tile:${seed}:${index}`) / 2;
+    const opacity = 0.25 + getSeededFraction(`tile:${seed}:${index}`) * 0.75;
     return `<rect x="${x}" y="${y}" width="${TILE_SIZE - 2}" height="${TILE_SIZE - 2}" fill="${color}" fill-opacity="${opacity}"/>`;
   }).join('');
 }

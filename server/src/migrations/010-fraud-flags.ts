@@ -15,6 +15,7 @@ export const fraudFlagsSql = `
     user_id uuid NOT NULL REFERENCES users,
     serial text NOT NULL,
     hash bit(64) NOT NULL,
+    detail_hash bit(256) NOT NULL,
     similar_file_id uuid REFERENCES photo_hashes,
     created_at timestamptz(3) NOT NULL
   );

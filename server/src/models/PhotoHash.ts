@@ -11,6 +11,8 @@ export class PhotoHash extends Model<
   declare serial: string;
   /** 64 binary digits. */
   declare hash: string;
+  /** 256 binary digits. */
+  declare detailHash: string;
   /** The closest earlier photo, if one is similar. */
   declare similarFileId: string | null;
   declare createdAt: Date;
@@ -23,6 +25,7 @@ PhotoHash.init(
     userId: DataTypes.UUID,
     serial: DataTypes.TEXT,
     hash: DataTypes.TEXT,
+    detailHash: DataTypes.TEXT,
     similarFileId: DataTypes.UUID,
     createdAt: DataTypes.DATE,
   },

@@ -1,25 +1,41 @@
 import sharp from 'sharp';
 
 const GRID_SIZE = 8;
+const DETAIL_GRID_SIZE = 16;
 /** Recompression shifts a flat area by one grey level, which must not flip its bits. */
 const NOISE_GREY_LEVELS = 1;
 
 export const MAX_SIMILAR_HAMMING_DISTANCE = 7;
+export const MAX_DETAIL_HAMMING_DISTANCE = 40;
 export const SEGMENT_BIT_COUNT = 16;
 export const SEGMENT_OFFSETS = [0, 16, 32, 48];
 
-/** Returns the 64-bit difference hash (dHash) of an image as binary digits. */
-export async function calculatePerceptualHash(image: Buffer): Promise<string> {
+/** Difference hashes (dHash) as binary digits. */
+export interface PerceptualHashes {
+  /** 64 bits. */
+  hash: string;
+  /** 256 bits. Among all installers' photos of one subject, 64 bits also match by chance. */
+  detailHash: string;
+}
+
+async function calculateDifferenceHash(image: Buffer, gridSize: number): Promise<string> {
   const pixels = await sharp(image)
     .greyscale()
-    .resize(GRID_SIZE + 1, GRID_SIZE, { fit: 'fill', fastShrinkOnLoad: false })
+    .resize(gridSize + 1, gridSize, { fit: 'fill', fastShrinkOnLoad: false })
     .raw()
     .toBuffer();
-  return Array.from({ length: GRID_SIZE ** 2 }, (_, bitIndex) => {
-    const pixelIndex = bitIndex + Math.floor(bitIndex / GRID_SIZE);
+  return Array.from({ length: gridSize ** 2 }, (_, bitIndex) => {
+    const pixelIndex = bitIndex + Math.floor(bitIndex / gridSize);
     const difference = pixels.readUInt8(pixelIndex) - pixels.readUInt8(pixelIndex + 1);
     return difference > NOISE_GREY_LEVELS ? '1' : '0';
   }).join('');
+}
+
+export async function calculatePerceptualHashes(image: Buffer): Promise<PerceptualHashes> {
+  return {
+    hash: await calculateDifferenceHash(image, GRID_SIZE),
+    detailHash: await calculateDifferenceHash(image, DETAIL_GRID_SIZE),
+  };
 }
 
 /**

@@ -6,11 +6,13 @@ import { addSeconds } from '../../time/Clock.js';
 import type { StoredPhoto } from '../files/photoStorage.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import {
-  calculatePerceptualHash,
+  calculatePerceptualHashes,
   listSegmentNeighbors,
+  MAX_DETAIL_HAMMING_DISTANCE,
   MAX_SIMILAR_HAMMING_DISTANCE,
   SEGMENT_BIT_COUNT,
   SEGMENT_OFFSETS,
+  type PerceptualHashes,
 } from './perceptualHash.js';
 
 const COMPARISON_PERIOD_SECONDS = 90 * 24 * 60 * 60;
@@ -18,7 +20,7 @@ const COMPARISON_PERIOD_SECONDS = 90 * 24 * 60 * 60;
 interface PhotoSearch {
   userId: string;
   serial: string;
-  photos: { fileId: string; hash: string }[];
+  photos: (PerceptualHashes & { fileId: string })[];
   /** Other installers' photos are compared from this time on. */
   periodStart: Date;
 }
@@ -53,10 +55,13 @@ function findMatches(search: PhotoSearch, afterSequenceNumber: number): Promise<
     `SELECT DISTINCT ON (photo.file_id) photo.file_id AS "fileId", h.file_id AS "similarFileId",
        bit_count(h.hash # photo.hash) AS distance
      FROM photo_hashes h
-     JOIN unnest($fileIds::uuid[], $hashes::bit(64)[]) photo (file_id, hash)
+     JOIN unnest($fileIds::uuid[], $hashes::bit(64)[], $detailHashes::bit(256)[])
+       AS photo (file_id, hash, detail_hash)
        ON bit_count(h.hash # photo.hash) <= ${MAX_SIMILAR_HAMMING_DISTANCE}
      WHERE h.sequence_number > $afterSequenceNumber
        AND (h.user_id = $userId OR (h.created_at >= $periodStart AND (${SEGMENT_CONDITION})))
+       AND (h.user_id = $userId
+         OR bit_count(h.detail_hash # photo.detail_hash) <= ${MAX_DETAIL_HAMMING_DISTANCE})
        AND NOT (h.user_id = $userId AND h.serial = $serial)
      ORDER BY photo.file_id, distance, h.sequence_number`,
     {
@@ -66,6 +71,7 @@ function findMatches(search: PhotoSearch, afterSequenceNumber: number): Promise<
       afterSequenceNumber,
       fileIds: photos.map((photo) => photo.fileId),
       hashes: photos.map((photo) => photo.hash),
+      detailHashes: photos.map((photo) => photo.detailHash),
       ...Object.fromEntries(segmentParameters),
     },
   );
@@ -80,7 +86,7 @@ export async function scanPhotos(
   const photos = await Promise.all(
     storedPhotos.map(async ({ id, thumbnail }) => ({
       fileId: id,
-      hash: await calculatePerceptualHash(thumbnail),
+      ...(await calculatePerceptualHashes(thumbnail)),
     })),
   );
   const periodStart = addSeconds(context.clock.getTime(), -COMPARISON_PERIOD_SECONDS);
@@ -105,9 +111,10 @@ export async function recordPhotoHashes(
     (first, second) => first.distance - second.distance,
   );
   await PhotoHash.bulkCreate(
-    scan.photos.map(({ fileId, hash }) => ({
+    scan.photos.map(({ fileId, hash, detailHash }) => ({
       fileId,
       hash,
+      detailHash,
       installationId: installation.id,
       userId: installation.userId,
       serial: installation.serial,
