@@ -1,81 +1,53 @@
-import { formatUzs } from '@mohir-usta/common/amounts';
-import { formatDateTime } from '@mohir-usta/common/dates';
-import { CircleCheck, CircleX, Undo2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { InstallationReview } from '@/api/generated/types.gen';
-import {
-  useApproveInstallation,
-  useRejectInstallation,
-  useReverseInstallation,
-} from '@/api/installations';
 import { Button } from '@/components/Button';
-import { ReasonDialog } from '@/components/dialogs/ReasonDialog';
-import { Notice } from '@/components/Notice';
-import { useToast } from '@/hooks/useToast';
+import { KeyHint } from './KeyHint';
+import { RejectDialog } from './RejectDialog';
+import { useShortcuts } from './useShortcuts';
 
-export function DecisionActions({ installation }: { installation: InstallationReview }): ReactNode {
+interface DecisionActionsProps {
+  serial: string;
+  isPhotoShown: boolean;
+  isSending: boolean;
+  /** A null reason approves. */
+  onDecide(rejectReason: string | null): void;
+}
+
+export function DecisionActions(props: DecisionActionsProps): ReactNode {
+  const { serial, isPhotoShown, isSending, onDecide } = props;
   const { t } = useTranslation();
-  const { showSuccess, showError } = useToast();
-  const { id, serial, state, bonusTotal, rejectReason, reviewerName, reviewedAt } = installation;
-  const approval = useApproveInstallation(id);
-  const rejection = useRejectInstallation(id);
-  const reversal = useReverseInstallation(id);
-  const [openDialog, setOpenDialog] = useState<'reject' | 'reverse' | null>(null);
+  const [isRejecting, setIsRejecting] = useState(false);
+
+  useShortcuts({
+    KeyA: isPhotoShown && !isSending ? () => onDecide(null) : undefined,
+    KeyR: isSending ? undefined : () => setIsRejecting(true),
+  });
 
   return (
-    <>
-      {reviewedAt && (
-        <Notice
-          tone={rejectReason ? 'danger' : 'success'}
-          icon={rejectReason ? CircleX : CircleCheck}
-          title={rejectReason ?? t(`installationState.${state}`)}
-        >
-          {[reviewerName, formatDateTime(reviewedAt)].filter(Boolean).join(' · ')}
-        </Notice>
+    <div className="grid grid-cols-2 gap-3 xl:grid-cols-1">
+      <Button
+        size="large"
+        aria-keyshortcuts="A"
+        disabled={!isPhotoShown || isSending}
+        // The second click of a double click would approve the next installation.
+        onClick={({ detail: clickCount }) => clickCount <= 1 && onDecide(null)}
+      >
+        {t('installations.approve.action')}
+        <KeyHint>A</KeyHint>
+      </Button>
+      <Button
+        size="large"
+        variant="dangerOutline"
+        aria-keyshortcuts="R"
+        disabled={isSending}
+        onClick={() => setIsRejecting(true)}
+      >
+        {t('installations.reject.action')}
+        <KeyHint>R</KeyHint>
+      </Button>
+      {isRejecting && (
+        <RejectDialog serial={serial} onReject={onDecide} onClose={() => setIsRejecting(false)} />
       )}
-      {state === 'pending' && (
-        <>
-          <Button
-            size="large"
-            isBusy={approval.isPending}
-            onClick={() =>
-              approval
-                .mutateAsync()
-                .then(() => showSuccess(t('installations.approve.done', { serial })), showError)
-            }
-          >
-            {t('installations.approve.action')}
-          </Button>
-          <Button size="large" variant="dangerOutline" onClick={() => setOpenDialog('reject')}>
-            {t('installations.reject.action')}
-          </Button>
-        </>
-      )}
-      {state === 'approved' && (
-        <Button
-          size="large"
-          variant="dangerOutline"
-          icon={Undo2}
-          onClick={() => setOpenDialog('reverse')}
-        >
-          {t('installations.reverse.action')}
-        </Button>
-      )}
-      {openDialog && (
-        <ReasonDialog
-          title={t(`installations.${openDialog}.title`)}
-          text={
-            openDialog === 'reject'
-              ? t('installations.reject.text')
-              : t('installations.reverse.text', { amount: formatUzs(bonusTotal) })
-          }
-          submitLabel={t(`installations.${openDialog}.action`)}
-          successText={t(`installations.${openDialog}.done`, { serial })}
-          onSubmit={(openDialog === 'reject' ? rejection : reversal).mutateAsync}
-          onClose={() => setOpenDialog(null)}
-        />
-      )}
-    </>
+    </div>
   );
 }

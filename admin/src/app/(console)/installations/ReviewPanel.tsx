@@ -1,59 +1,47 @@
-import { formatUzs } from '@mohir-usta/common/amounts';
-import { listBonusLines } from '@mohir-usta/common/bonusLines';
-import { formatDateTime } from '@mohir-usta/common/dates';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
+import type { Decision } from '@/api/installationDecisions';
 import { useInstallation } from '@/api/installations';
-import { Card } from '@/components/Card';
-import { DetailList } from '@/components/DetailList';
-import { InstallerCard } from '@/components/InstallerCard';
 import { QueryContent } from '@/components/QueryContent';
 import { DecisionActions } from './DecisionActions';
-import { InstallationStateBadge } from './InstallationStateBadge';
+import { DecisionSummary } from './DecisionSummary';
+import { InstallationFacts } from './InstallationFacts';
 import { PhotoInspector } from './PhotoInspector';
 
-export function ReviewPanel({ installationId }: { installationId: string }): ReactNode {
-  const { t } = useTranslation();
+interface ReviewPanelProps {
+  installationId: string;
+  isSending?: boolean;
+  onDecide(decision: Decision): void;
+  /** In the queue: leaves an installation that a colleague has decided. */
+  onContinue?(): void;
+}
+
+/** Give it a `key` per installation: it allows a decision only after it has shown a photo. */
+export function ReviewPanel(props: ReviewPanelProps): ReactNode {
+  const { installationId, isSending = false, onDecide, onContinue } = props;
   const query = useInstallation(installationId);
+  const [isPhotoShown, setIsPhotoShown] = useState(false);
   return (
     <QueryContent query={query}>
       {(installation) => (
-        <div className="flex min-h-0 min-w-0 flex-1 gap-4">
-          <PhotoInspector photoUrls={installation.photoUrls} />
-          <div className="flex w-64 shrink-0 flex-col gap-3 overflow-y-auto xl:w-82">
-            <Card className="p-4">
-              <p className="text-sm text-text-secondary">{installation.modelName}</p>
-              <h2 className="mb-1.5 text-lg font-extrabold tracking-wide wrap-anywhere text-primary">
-                {installation.serial}
-              </h2>
-              <InstallationStateBadge state={installation.state} />
-            </Card>
-            <InstallerCard installer={installation.installer} />
-            <DetailList
-              rows={[
-                ...listBonusLines(installation),
-                {
-                  label: t('installations.total'),
-                  value: formatUzs(installation.bonusTotal),
-                  isTotal: true,
-                },
-              ]}
-            />
-            <DecisionActions installation={installation} />
-            <DetailList
-              rows={[
-                {
-                  label: t('installations.submittedAt'),
-                  value: formatDateTime(installation.submittedAt),
-                },
-                {
-                  label: t('installations.location'),
-                  value:
-                    installation.lat &&
-                    `${installation.lat.toFixed(4)}, ${installation.lng?.toFixed(4)}`,
-                },
-              ]}
-            />
+        <div className="flex min-h-0 min-w-0 flex-1 gap-3 xl:gap-4">
+          <PhotoInspector
+            photoUrls={installation.photoUrls}
+            onPhotoShown={() => setIsPhotoShown(true)}
+          />
+          <div className="flex w-76 shrink-0 flex-col gap-3 xl:w-82">
+            <InstallationFacts installation={installation} />
+            {installation.state === 'pending' ? (
+              <DecisionActions
+                serial={installation.serial}
+                isPhotoShown={isPhotoShown}
+                isSending={isSending}
+                onDecide={(rejectReason) =>
+                  onDecide({ id: installation.id, serial: installation.serial, rejectReason })
+                }
+              />
+            ) : (
+              <DecisionSummary installation={installation} onContinue={onContinue} />
+            )}
           </div>
         </div>
       )}
