@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { GIFT_ORDER_STATES } from '../models/GiftOrder.js';
 import { amountSchema, idSchema, searchSchema } from './fields.js';
 import { pageQuerySchema } from './pagination.js';
+import { holdReasonSchema } from './wallet.js';
 
 const giftOrderStateSchema = z.enum(GIFT_ORDER_STATES).meta({ id: 'GiftOrderState' });
 
@@ -37,6 +38,7 @@ export const adminGiftOrderSchema = z
     installerPhone: z.string(),
     regionName: z.string(),
     decidedByName: z.string().nullable(),
+    holdReason: holdReasonSchema,
   })
   .meta({ id: 'AdminGiftOrder' });
 export type AdminGiftOrder = z.output<typeof adminGiftOrderSchema>;

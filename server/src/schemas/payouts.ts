@@ -5,6 +5,7 @@ import { cardSchema } from './cards.js';
 import { accountStateSchema } from './enums.js';
 import { amountSchema, createTextSchema, idSchema, searchSchema } from './fields.js';
 import { pageQuerySchema } from './pagination.js';
+import { holdReasonSchema } from './wallet.js';
 
 const payoutStateSchema = z.enum(PAYOUT_STATES).meta({ id: 'PayoutState' });
 
@@ -47,10 +48,7 @@ export const adminPayoutSchema = z
     claimedByName: z.string().nullable(),
     claimedAt: z.date().nullable(),
     decidedByName: z.string().nullable(),
-    holdReason: z
-      .enum(['installer_blocked', 'negative_balance'])
-      .nullable()
-      .describe('Why a requested payout must not be transferred now.'),
+    holdReason: holdReasonSchema,
     sharedCardAccounts: z
       .array(sharedCardAccountSchema)
       .describe('The other accounts that have saved the same card number.'),

@@ -28,6 +28,11 @@ export const adminWalletTxSchema = z
   .meta({ id: 'AdminWalletTx' });
 export type AdminWalletTx = z.output<typeof adminWalletTxSchema>;
 
+export const holdReasonSchema = z
+  .enum(['installer_blocked', 'negative_balance'])
+  .nullable()
+  .describe('Why an undecided payout or gift order should not be completed now.');
+
 export const adjustmentSchema = z
   .object({
     id: z.string(),

@@ -9,6 +9,7 @@ import type {
 import type { Page, PageQuery } from '../../schemas/pagination.js';
 import { createSearchPatterns } from '../../text/search.js';
 import { USER_SEARCH_CONDITION } from '../accounts/installerQueries.js';
+import { HOLD_REASON_EXPRESSION } from '../wallet/holdReason.js';
 import { GIFT_IMAGE_URL_COLUMN } from './giftQueries.js';
 
 const ORDER_COLUMNS = `o.id, o.user_id AS "userId", o.gift_id AS "giftId",
@@ -46,7 +47,8 @@ export function listAdminGiftOrders(query: AdminGiftOrderQuery): Promise<Page<Ad
     {
       select: `SELECT ${ORDER_COLUMNS}, u.full_name AS "installerName",
           u.phone AS "installerPhone", r.name_uz AS "regionName",
-          (SELECT full_name FROM users WHERE id = o.decided_by) AS "decidedByName"
+          (SELECT full_name FROM users WHERE id = o.decided_by) AS "decidedByName",
+          CASE WHEN o.state = 'placed' THEN ${HOLD_REASON_EXPRESSION} END AS "holdReason"
         FROM ${ORDER_TABLES} JOIN users u ON u.id = o.user_id JOIN regions r ON r.id = u.region_id`,
       where: `($state::text IS NULL OR o.state = $state)
         AND ($textPattern::text IS NULL OR ${USER_SEARCH_CONDITION})`,

@@ -5,7 +5,7 @@ import type { Page } from '../../schemas/pagination.js';
 import type { AdminPayout, AdminPayoutQuery, PayoutView } from '../../schemas/payouts.js';
 import { createSearchPatterns } from '../../text/search.js';
 import { USER_SEARCH_CONDITION } from '../accounts/installerQueries.js';
-import { AVAILABLE_BALANCE_EXPRESSION } from '../wallet/walletQueries.js';
+import { HOLD_REASON_EXPRESSION } from '../wallet/holdReason.js';
 
 const PAYOUT_COLUMNS = `p.id, p.user_id AS "userId", p.card_id AS "cardId",
   p.amount_uzs AS "amountUzs", p.state, p.reject_reason AS "rejectReason",
@@ -13,13 +13,6 @@ const PAYOUT_COLUMNS = `p.id, p.user_id AS "userId", p.card_id AS "cardId",
   (SELECT json_build_object('id', id, 'userId', user_id, 'brand', brand,
      'maskedPan', masked_pan, 'holderName', holder_name)
    FROM cards WHERE id = p.card_id) AS card`;
-
-const HOLD_REASON = `CASE
-  WHEN p.state <> 'requested' THEN NULL
-  WHEN u.account_state = 'blocked' THEN 'installer_blocked'
-  WHEN (SELECT ${AVAILABLE_BALANCE_EXPRESSION} FROM wallet_txs WHERE user_id = p.user_id) < 0
-    THEN 'negative_balance'
-  END`;
 
 /** Removed cards count too, so removing a card does not clear the flag. */
 const SHARED_CARD_ACCOUNTS = `(
@@ -34,7 +27,8 @@ const SELECT_ADMIN_PAYOUTS = `
     p.claimed_by AS "claimedBy", p.claimed_at AS "claimedAt",
     (SELECT full_name FROM users WHERE id = p.claimed_by) AS "claimedByName",
     (SELECT full_name FROM users WHERE id = p.decided_by) AS "decidedByName",
-    ${HOLD_REASON} AS "holdReason", ${SHARED_CARD_ACCOUNTS} AS "sharedCardAccounts"
+    CASE WHEN p.state = 'requested' THEN ${HOLD_REASON_EXPRESSION} END AS "holdReason",
+    ${SHARED_CARD_ACCOUNTS} AS "sharedCardAccounts"
   FROM payout_requests p JOIN users u ON u.id = p.user_id`;
 
 export async function getPayout(userId: string, payoutId: string): Promise<PayoutView> {
