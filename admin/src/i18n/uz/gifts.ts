@@ -1,1 +1,44 @@
-export const gifts = {} as const;
+export const gifts = {
+  tabs: { queue: 'Navbat', history: 'Buyurtmalar', catalogue: 'Ro‘yxat' },
+  subtitle: 'Balansga almashtiriladigan sovg‘alar',
+  gift: 'Sovg‘a',
+  add: 'Sovg‘a qo‘shish',
+  editTitle: 'Sovg‘ani tahrirlash',
+  editText: 'O‘zgarishlar berilgan buyurtmalarning nomi va narxiga ta’sir qilmaydi.',
+  saved: 'Sovg‘a saqlandi',
+  search: 'Sovg‘a nomi',
+  name: 'Nomi',
+  description: 'Tavsif',
+  descriptionHint: 'Ixtiyoriy. Usta uni sovg‘a sahifasida ko‘radi.',
+  image: 'Surat',
+  cost: 'Narxi, so‘m',
+  stock: 'Qoldiq, dona',
+  outOfStock: 'Tugagan',
+  isActive: 'Ilovada ko‘rsatilsin',
+  states: { active: 'Faol', inactive: 'Yashirilgan' },
+  stockChanged: { text: 'Qoldiq o‘zgardi: hozir {{count}} dona.', action: 'Qoldiqni yangilash' },
+  empty: {
+    title: 'Hali sovg‘alar yo‘q',
+    text: 'Birinchi sovg‘ani qo‘shing, u ilovada darhol ko‘rinadi.',
+  },
+  orders: {
+    label: 'Sovg‘a buyurtmalari',
+    queueSubtitle: 'Topshirilishi kutilayotgan buyurtmalar',
+    historySubtitle: 'Barcha sovg‘a buyurtmalari',
+    empty: {
+      title: 'Buyurtmalar yo‘q',
+      text: 'Usta sovg‘a tanlasa, buyurtma shu yerda paydo bo‘ladi.',
+    },
+    fulfil: {
+      action: 'Topshirildi',
+      title: 'Topshirilgan deb belgilash',
+      text: '{{name}} «{{gift}}» sovg‘asini oldimi? Buni qaytarib bo‘lmaydi.',
+      done: 'Sovg‘a topshirildi',
+    },
+    cancel: {
+      action: 'Buyurtmani bekor qilish',
+      text: '{{amount}} ustaning balansiga, sovg‘a esa qoldiqqa qaytadi. Usta sababni ilovada ko‘radi.',
+      done: 'Buyurtma bekor qilindi',
+    },
+  },
+} as const;

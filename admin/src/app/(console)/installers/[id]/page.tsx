@@ -11,6 +11,7 @@ import { Section } from '@/components/Section';
 import { InstallationTable } from '../../installations/InstallationTable';
 import { InstallerActions } from './InstallerActions';
 import { InstallerOverview } from './InstallerOverview';
+import { WalletSection } from './WalletSection';
 
 const INSTALLATION_PAGE_SIZE = 10;
 
@@ -28,6 +29,7 @@ export default function InstallerPage(): ReactNode {
         {(installer) => (
           <>
             <InstallerOverview installer={installer} />
+            <WalletSection installer={installer} />
             <Section title={t('shell.pages.installations')}>
               <InstallationTable filters={{ userId: id, limit: INSTALLATION_PAGE_SIZE }} />
             </Section>
