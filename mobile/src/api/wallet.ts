@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getWallet, listWalletTransactions } from './generated/sdk.gen';
-import type { Wallet, WalletTx } from './generated/types.gen';
+import { getAdjustment, getWallet, listWalletTransactions } from './generated/sdk.gen';
+import type { Adjustment, Wallet, WalletTx } from './generated/types.gen';
 import { usePagedQuery, useScreenQuery, type PagedQuery } from './screenQueries';
 
 /** The prefix of the totals and the history. */
@@ -17,4 +17,11 @@ export function useWalletTxs(): PagedQuery<WalletTx> {
   return usePagedQuery([...WALLET_QUERY_KEY, 'history'], (cursor) =>
     listWalletTransactions({ query: { cursor } }),
   );
+}
+
+export function useAdjustment(id: string): UseQueryResult<Adjustment> {
+  return useScreenQuery({
+    queryKey: ['adjustment', id],
+    queryFn: async () => (await getAdjustment({ path: { id } })).data,
+  });
 }

@@ -1,1 +1,40 @@
-export const gifts = {} as const;
+export const gifts = {
+  title: 'Sovg‘alar',
+  gift: 'Sovg‘a',
+  cost: 'Narxi',
+  stock: '{{amount}} ta qoldi',
+  outOfStock: 'Tugagan',
+  affordable: 'Balans yetarli',
+  missing: 'Yana {{amount}} kerak',
+  handover: 'Buyurtmadan so‘ng sizga qo‘ng‘iroq qilib, topshirish vaqti va joyini kelishamiz.',
+  redeem: 'Almashtirish',
+  offline: 'Almashtirish uchun internet kerak',
+  confirm: { title: 'Almashtirishni tasdiqlang', action: 'Tasdiqlash' },
+  success: {
+    title: 'Buyurtma qabul qilindi',
+    text: 'Sovg‘ani topshirish uchun sizga qo‘ng‘iroq qilamiz.',
+  },
+  empty: {
+    title: 'Hozircha sovg‘alar yo‘q',
+    text: 'Yangi sovg‘alar shu yerda paydo bo‘ladi. Ungacha bonuslarni kartaga yechishingiz mumkin.',
+  },
+  unavailable: 'Bu sovg‘a endi mavjud emas',
+  browse: 'Sovg‘alarni ko‘rish',
+  orders: {
+    title: 'Sovg‘alarim',
+    detailTitle: 'Buyurtma',
+    cancelReason: 'Bekor qilish sababi',
+    empty: {
+      title: 'Hali sovg‘a olmagansiz',
+      text: 'Balansni asbob-uskuna va firma sovg‘alariga almashtiring.',
+    },
+    steps: {
+      placed: 'Buyurtma berildi',
+      preparation: 'Tayyorlanmoqda',
+      preparationCaption: 'Sizga qo‘ng‘iroq qilamiz',
+      handover: 'Sovg‘a topshiriladi',
+      handed: 'Sovg‘a topshirildi',
+      cancelled: 'Bekor qilindi',
+    },
+  },
+} as const;

@@ -1,1 +1,57 @@
-export const payouts = {} as const;
+export const payouts = {
+  title: 'Pul yechish',
+  amount: 'Summa',
+  all: 'Hammasi',
+  minimum: 'Kamida {{amount}}',
+  amountInvalid: 'Summani butun so‘mda kiriting, masalan 50 000',
+  amountAboveBalance: 'Balansda mablag‘ yetarli emas. Mavjud: {{amount}}',
+  amountAboveLimit: 'Bir so‘rovda ko‘pi bilan {{amount}} yechiladi',
+  card: 'Karta',
+  cardRequired: 'Pul o‘tkaziladigan kartani qo‘shing yoki tanlang',
+  offline: 'Pul yechish uchun internet kerak',
+  continue: 'Davom etish',
+  confirm: { title: 'So‘rovni tasdiqlang', action: 'Tasdiqlash' },
+  success: {
+    title: 'So‘rov yuborildi',
+    text: 'Pul kartangizga o‘tkazilgach, xabar beramiz.',
+  },
+  rejectReason: 'Rad etish sababi',
+  bankReference: 'Bank hujjati',
+  steps: {
+    requested: 'So‘rov yuborildi',
+    review: 'Ko‘rib chiqilmoqda',
+    reviewCaption: 'Natija haqida xabar beramiz',
+    transfer: 'Pul kartaga o‘tkaziladi',
+    transferred: 'Pul kartaga o‘tkazildi',
+    rejected: 'Rad etildi',
+  },
+  cards: {
+    title: 'Kartalarim',
+    add: 'Karta qo‘shish',
+    added: 'Karta saqlandi',
+    number: 'Karta raqami',
+    numberHint: 'Uzcard, Humo, Visa yoki Mastercard',
+    numberInvalid: 'Karta raqami 16 ta raqamdan iborat',
+    holderName: 'Karta egasi',
+    holderNameHint: 'Kartada yozilganidek',
+    holderNameInvalid: 'Karta egasining ismini harflar bilan yozing',
+    security:
+      'Karta raqami shifrlab saqlanadi. Kartaning PIN kodi yoki bank SMS kodini hech qachon so‘ramaymiz.',
+    checksum: {
+      title: 'Raqamni tekshiring',
+      text: 'Raqamda xato borga o‘xshaydi. Xato raqamga o‘tkazilgan pul sizga yetib bormaydi.',
+      confirm: 'Raqam to‘g‘ri, saqlash',
+    },
+    empty: {
+      title: 'Saqlangan karta yo‘q',
+      text: 'Bonuslarni yechib olish uchun bank kartangizni qo‘shing.',
+    },
+    remove: {
+      label: '{{card}} kartasini o‘chirish',
+      title: 'Karta o‘chirilsinmi?',
+      text: '{{card}} ro‘yxatdan o‘chadi. Avval so‘ralgan pul baribir shu kartaga o‘tkaziladi.',
+      action: 'O‘chirish',
+      done: 'Karta o‘chirildi',
+    },
+  },
+} as const;

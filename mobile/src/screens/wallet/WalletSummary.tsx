@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Wallet } from '../../api/generated/types.gen';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { HeroAmount } from '../../components/HeroAmount';
-import { HeroCard } from '../../components/HeroCard';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { layout, spacing } from '../../constants/layout';
 import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useAppNavigation } from '../../navigation/routes';
+import { AmountCard } from './AmountCard';
 
 const TOTALS = [
   { name: 'confirmed', color: 'success' },
@@ -19,17 +21,26 @@ const TOTALS = [
 
 export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const isCompact = useIsCompactWidth();
   return (
     <>
-      <HeroCard>
-        <View>
-          <Text variant="sectionLabel" color="onPrimaryMuted">
-            {t('wallet.available')}
-          </Text>
-          <HeroAmount amountUzs={wallet.availableUzs} />
+      <AmountCard label={t('wallet.available')} amountUzs={wallet.availableUzs}>
+        <View style={styles.actions}>
+          <Button
+            label={t('payouts.title')}
+            style={styles.action}
+            onPress={() => navigation.navigate('RequestPayout')}
+          />
+          <Button
+            variant="onPrimary"
+            label={t('gifts.title')}
+            style={styles.action}
+            onPress={() => navigation.navigate('Gifts')}
+          />
         </View>
-      </HeroCard>
+      </AmountCard>
+      {wallet.availableUzs < 0 && <Notice tone="pending" text={t('wallet.negative')} />}
       <Card style={isCompact ? styles.stackedTotals : styles.totals}>
         {TOTALS.map(({ name, color }, index) => {
           const label = t(`wallet.${name}`);
@@ -59,6 +70,8 @@ export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  action: { flexGrow: 1 },
   totals: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 14 },
   stackedTotals: { gap: spacing.sm },
   total: { flex: 1, alignItems: 'center' },
