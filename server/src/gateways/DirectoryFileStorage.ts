@@ -1,6 +1,9 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { FileStorage } from './FileStorage.js';
+
+/** Excludes entries that the volume itself adds, such as lost+found. */
+const SUBDIRECTORY_PATTERN = /^[\da-f]{2}$/;
 
 export class DirectoryFileStorage implements FileStorage {
   constructor(private readonly uploadDirectory: string) {}
@@ -17,6 +20,18 @@ export class DirectoryFileStorage implements FileStorage {
 
   deleteFile(key: string): Promise<void> {
     return rm(this.resolvePath(key), { force: true });
+  }
+
+  async *listKeyBatches(): AsyncIterable<string[]> {
+    await mkdir(this.uploadDirectory, { recursive: true });
+    for (const entryName of await readdir(this.uploadDirectory)) {
+      if (SUBDIRECTORY_PATTERN.test(entryName))
+        yield readdir(path.join(this.uploadDirectory, entryName));
+    }
+  }
+
+  async getModificationTime(key: string): Promise<Date> {
+    return (await stat(this.resolvePath(key))).mtime;
   }
 
   /** Keys start with a UUID, so its first two characters spread files over 256 subdirectories. */

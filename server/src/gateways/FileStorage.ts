@@ -4,4 +4,7 @@ export interface FileStorage {
   readFile(key: string): Promise<Buffer>;
   /** Succeeds if the file does not exist. */
   deleteFile(key: string): Promise<void>;
+  /** Yields every key, in batches that fit in memory. */
+  listKeyBatches(): AsyncIterable<string[]>;
+  getModificationTime(key: string): Promise<Date>;
 }

@@ -38,7 +38,14 @@ it('opens only sign-in, health and reference data without a session', () => {
 it('opens only the profile, chat, notifications and files to an inactive account', () => {
   const resources = listOperations('installer', 'session').map(({ path }) => path.split('/')[1]);
 
-  expect([...new Set(resources)].sort()).toEqual(['auth', 'chat', 'files', 'me', 'notifications']);
+  expect([...new Set(resources)].sort()).toEqual([
+    'auth',
+    'chat',
+    'files',
+    'me',
+    'notifications',
+    'push-token',
+  ]);
 });
 
 it('answers 401 on every other operation without a session', async () => {

@@ -3,9 +3,8 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import supertest from 'supertest';
 import { beforeEach, onTestFinished } from 'vitest';
-import { DEV_CONFIG } from '../../dev/devConfig.js';
+import { createProductionEnvironment } from '../../dev/createProductionEnvironment.js';
 import { API_BASE_PATH } from '../../src/config/appConfig.js';
-import { startHttpStub } from '../support/startHttpStub.js';
 import { server, setUpTestServer } from '../support/testServer.js';
 
 /** The test's own server only arranges and inspects data. Server processes use the real time. */
@@ -30,23 +29,9 @@ function waitForPort(childProcess) {
 
 /** Starts the compiled production entry point on the test's database. */
 export async function startServerProcess(environment = {}) {
-  const kannel = await startHttpStub(() => ({ status: 202, body: '0: Accepted for delivery' }));
   const childProcess = spawn(process.execPath, ['dist/main.js'], {
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      DATABASE_URL: server.databaseUrl,
-      PGAPPNAME: APPLICATION_NAME,
-      PORT: '0',
-      HASH_KEY: DEV_CONFIG.hashKey.toString('hex'),
-      CARD_ENCRYPTION_KEY: DEV_CONFIG.cardEncryptionKey.toString('hex'),
-      UPLOAD_DIRECTORY: server.uploadDirectory,
-      PROXY_HOP_COUNT: '0',
-      KANNEL_URL: kannel.baseUrl,
-      KANNEL_USERNAME: 'test',
-      KANNEL_PASSWORD: 'test',
-      KANNEL_SENDER: 'MohirUsta',
-      ...environment,
-    },
+    env: { ...createProductionEnvironment(server), PGAPPNAME: APPLICATION_NAME, ...environment },
   });
   const exitPromise = once(childProcess, 'exit');
 

@@ -13,3 +13,8 @@ export function getFileUrl(fileId: string): string {
 export function getStorageKey(fileId: string, size: PhotoSize): string {
   return `${fileId}-${size}.jpg`;
 }
+
+/** The inverse of `getStorageKey`. Null for a key that it did not create. */
+export function findFileId(storageKey: string): string | null {
+  return /^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})-\w+\.jpg$/.exec(storageKey)?.[1] ?? null;
+}
