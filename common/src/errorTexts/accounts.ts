@@ -1,6 +1,8 @@
 export const accountErrorTexts = {
   account_not_active: 'Hisob faol emas.',
   phone_already_registered: 'Bu telefon raqami boshqa hisobga tegishli.',
+  deletion_blocked:
+    'Pul yechish, sovg‘a yoki servis buyurtmasi tugamaguncha hisobni o‘chirib bo‘lmaydi.',
   invalid_code: 'Kod noto‘g‘ri. SMSni tekshirib, qayta kiriting.',
   code_expired: 'Kod eskirgan. Yangi kod so‘rang.',
   registration_required: 'Bu raqam hali ro‘yxatdan o‘tmagan.',

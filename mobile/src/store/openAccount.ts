@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { DELETE_ACCOUNT_MUTATION_KEY } from '../api/accountDeletion';
 import { subscribeToChatEvents } from '../api/chatCache';
 import { createQueryClient, CURRENT_USER_QUERY_KEY } from '../api/createQueryClient';
 import type { SignInResult, StatusLevel } from '../api/generated/types.gen';
@@ -26,6 +27,13 @@ export interface Account {
   close(): void;
 }
 
+/** If the session is revoked, the request's 401 signs the user out. */
+function checkSession(queryClient: QueryClient): void {
+  // Deleting the account disconnects the socket before the response, which does its own sign-out.
+  if (queryClient.isMutating({ mutationKey: DELETE_ACCOUNT_MUTATION_KEY }) > 0) return;
+  void queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY });
+}
+
 export async function openAccount(
   dependencies: AppDependencies,
   { token, user }: SignInResult,
@@ -45,8 +53,7 @@ export async function openAccount(
   const { socket, closeSocket } = openSocket({
     apiOrigin: dependencies.apiOrigin,
     token,
-    // If the session is revoked, this request's 401 signs the user out.
-    onRefused: () => void queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY }),
+    onRefused: () => checkSession(queryClient),
   });
   subscribeToChatEvents(socket, queryClient);
   const chatOutbox = createChatOutbox(

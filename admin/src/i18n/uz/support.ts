@@ -36,4 +36,10 @@ export const support = {
   },
   installer: { label: 'Usta haqida', open: 'Usta sahifasini ochish' },
   openThread: 'Yozishmani ochish',
+  previousAccounts: {
+    title: 'Bu raqamning avvalgi hisobi o‘chirilgan',
+    summary: '{{date}} · {{confirmedCount}} ta tasdiqlangan o‘rnatish · oxirgi balans {{balance}}',
+    open: 'Avvalgi hisobni ochish',
+    loadFailed: 'Avvalgi hisoblarni tekshirib bo‘lmadi',
+  },
 } as const;

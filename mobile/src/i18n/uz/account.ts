@@ -29,4 +29,23 @@ export const account = {
     unsentWarning:
       '{{count}} ta o‘rnatish hali yuborilmagan. Ular shu telefonda saqlanadi va qayta kirganingizdan keyingina yuboriladi.',
   },
+  deletion: {
+    action: 'Hisobni o‘chirish',
+    warning: 'Hisob darhol o‘chiriladi va uni tiklab bo‘lmaydi.',
+    blockedTitle: 'Hozir o‘chirib bo‘lmaydi',
+    blockers: {
+      payout: 'Pul yechish so‘rovingiz ko‘rib chiqilishini kuting.',
+      gift_order: 'Sovg‘angiz topshirilishini kuting.',
+      service_request:
+        'Servis buyurtmasini yakunlang yoki undan voz keching. Kafolat ishi bo‘lsa, haqi ko‘rib chiqilishini kuting.',
+    },
+    losses: 'Bekor bo‘ladi',
+    balance: 'Mavjud balans',
+    pendingBonus: 'Kutilayotgan bonus',
+    unsentCount: 'Yuborilmagan o‘rnatishlar',
+    question: 'Hisobni o‘chirasizmi?',
+    balanceWarning: 'Balansingizdagi {{amount}} bekor bo‘ladi va qaytarilmaydi.',
+    confirm: 'Butunlay o‘chirish',
+    done: 'Hisobingiz o‘chirildi',
+  },
 } as const;

@@ -1,3 +1,4 @@
+import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
 import { SupportChatScreen } from '../../screens/chat/SupportChatScreen';
 import { PrivacyPolicyScreen } from '../../screens/more/PrivacyPolicyScreen';
 import { ProfileScreen } from '../../screens/more/ProfileScreen';
@@ -11,5 +12,6 @@ export const accountScreens = (
     <AppStack.Screen name="SupportChat" component={SupportChatScreen} />
     <AppStack.Screen name="ProgramRules" component={ProgramRulesScreen} />
     <AppStack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
+    <AppStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </AppStack.Group>
 );

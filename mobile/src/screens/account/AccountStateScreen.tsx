@@ -7,7 +7,9 @@ import { useCurrentUserQuery } from '../../api/currentUser';
 import { BrandHeader } from '../../components/BrandHeader';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { MenuRow } from '../../components/MenuRow';
 import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StateView } from '../../components/StateView';
@@ -99,6 +101,24 @@ export function AccountStateScreen({ navigation }: AppScreenProps<'AccountState'
           isBusy={userQuery.isFetching}
           onPress={userQuery.refetch}
         />
+        <RowGroup>
+          <MenuRow
+            icon="rule"
+            title={t('more.links.ProgramRules')}
+            onPress={() => navigation.navigate('ProgramRules')}
+          />
+          <MenuRow
+            icon="privacy-tip"
+            title={t('more.links.PrivacyPolicy')}
+            onPress={() => navigation.navigate('PrivacyPolicy')}
+          />
+          <MenuRow
+            icon="delete-outline"
+            tone="danger"
+            title={t('account.deletion.action')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
       </ScrollBody>
       {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </Screen>

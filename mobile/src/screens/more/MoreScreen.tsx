@@ -63,6 +63,12 @@ export function MoreScreen(): ReactNode {
             title={t('account.signOut.action')}
             onPress={() => setIsSignOutOpen(true)}
           />
+          <MenuRow
+            icon="delete-outline"
+            tone="danger"
+            title={t('account.deletion.action')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </RowGroup>
         {version !== undefined && (
           <Text variant="caption" color="textSecondary" align="center">

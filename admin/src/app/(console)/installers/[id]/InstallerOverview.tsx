@@ -8,11 +8,16 @@ import type { InstallerDetail } from '@/api/generated/types.gen';
 import { DetailList } from '@/components/DetailList';
 import { Notice } from '@/components/Notice';
 import { StatCard } from '@/components/StatCard';
+import { TextLink } from '@/components/TextLink';
 import { AccountStateBadge } from '../AccountStateBadge';
+import { PreviousAccountsNotice } from './PreviousAccountsNotice';
 
 export function InstallerOverview({ installer }: { installer: InstallerDetail }): ReactNode {
   const { t } = useTranslation();
-  const { accountState, stateReason, statusLevel } = installer;
+  const { id, accountState, stateReason, statusLevel } = installer;
+  const threadLink = (
+    <TextLink href={`/support?threadId=${id}`}>{t('support.openThread')}</TextLink>
+  );
   return (
     <>
       {stateReason && (
@@ -20,6 +25,7 @@ export function InstallerOverview({ installer }: { installer: InstallerDetail })
           {stateReason}
         </Notice>
       )}
+      <PreviousAccountsNotice installerId={id} />
       <div className="grid grid-cols-2 gap-4">
         <DetailList
           rows={[
@@ -27,6 +33,10 @@ export function InstallerOverview({ installer }: { installer: InstallerDetail })
             { label: t('general.phone'), value: formatPhone(installer.phone) || null },
             { label: t('general.region'), value: installer.regionName },
             { label: t('installers.registeredAt'), value: formatDateTime(installer.createdAt) },
+            {
+              label: t('shell.pages.support'),
+              value: accountState === 'deleted' ? null : threadLink,
+            },
           ]}
         />
         <div className="grid grid-cols-2 gap-4">
