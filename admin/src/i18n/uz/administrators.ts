@@ -1,1 +1,47 @@
-export const administrators = {} as const;
+export const administrators = {
+  title: 'Administratorlar',
+  text: 'Har biri boshqaruv panelining barcha bo‘limlaridan foydalana oladi.',
+  administrator: 'Administrator',
+  search: 'Ism yoki telefon',
+  empty: 'Administratorlar yo‘q',
+  fullName: 'Ism va familiya',
+  createdAt: 'Qo‘shilgan',
+  lastActionAt: 'Oxirgi amal',
+  noActions: 'Hali kirmagan',
+  currentUser: 'Siz',
+  password: {
+    current: 'Joriy parol',
+    new: 'Yangi parol',
+    repeated: 'Parolni takrorlang',
+    hint: 'Kamida {{count}} ta belgi.',
+    tooShort: 'Parol kamida {{count}} ta belgidan iborat bo‘lsin',
+    mismatch: 'Parollar bir xil emas',
+  },
+  create: {
+    action: 'Administrator qo‘shish',
+    text: 'U shu telefon raqami va parol bilan kiradi. Parolni unga shaxsan yetkazing.',
+    done: 'Administrator qo‘shildi',
+  },
+  disable: {
+    action: 'Bloklash',
+    title: 'Administrator bloklansinmi?',
+    text: '{{name}} barcha qurilmalarda tizimdan chiqariladi va qayta kira olmaydi. Amallari jurnalda qoladi.',
+    done: 'Administrator bloklandi',
+  },
+  enable: {
+    action: 'Blokdan chiqarish',
+    title: 'Administrator blokdan chiqarilsinmi?',
+    text: '{{name}} o‘z paroli bilan yana kira oladi.',
+    done: 'Administrator blokdan chiqarildi',
+  },
+  resetPassword: {
+    action: 'Parolni tiklash',
+    text: '{{name}} barcha qurilmalarda tizimdan chiqariladi. Yangi parolni unga shaxsan yetkazing.',
+    done: 'Yangi parol o‘rnatildi',
+  },
+  changePassword: {
+    action: 'Parolni o‘zgartirish',
+    text: 'Boshqa qurilmalardagi seanslaringiz tugatiladi.',
+    done: 'Parolingiz o‘zgartirildi',
+  },
+} as const;

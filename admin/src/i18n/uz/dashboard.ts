@@ -1,1 +1,38 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  updatedAt: 'Yangilangan: {{time}}',
+  queues: {
+    title: 'Kutayotgan ishlar',
+    oldest: 'Eng eskisi {{age}}',
+    empty: 'Navbat bo‘sh',
+    names: {
+      installations: 'Yangi o‘rnatishlar',
+      installers: 'Yangi hisoblar',
+      payouts: 'Pul so‘rovlari',
+      giftOrders: 'Sovg‘a so‘rovlari',
+      serviceRequests: 'Servis buyurtmalari',
+      chatThreads: 'Javobsiz suhbatlar',
+    },
+  },
+  liability: {
+    title: 'Ustalar oldidagi majburiyat',
+    availableUzs: 'Hamyonlarda',
+    requestedPayoutUzs: 'To‘lanmagan so‘rovlar',
+    placedGiftUzs: 'Topshirilmagan sovg‘alar',
+    pendingBonus: 'Yana {{amount}} bonus tekshiruvda.',
+  },
+  statistics: {
+    title: 'Dastur natijalari',
+    text: 'Tasdiqlangan o‘rnatishlar, yuborilgan sanasi bo‘yicha.',
+  },
+  period: 'Davr',
+  periods: { week: '7 kun', month: '30 kun', year: '12 oy' },
+  metrics: { installationCount: 'O‘rnatishlar soni', bonusUzs: 'Hisoblangan bonuslar' },
+  previousPeriod: 'Oldingi davrda: {{value}}',
+  noInstallations: 'Bu davrda tasdiqlangan o‘rnatish yo‘q',
+  unitCount: '{{value}} ta',
+  scales: { thousand: '{{value}} ming', million: '{{value}} mln', billion: '{{value}} mlrd' },
+  regions: 'Hududlar bo‘yicha',
+  series: 'Seriyalar bo‘yicha',
+  installationUnit: 'o‘rnatish',
+  topInstallers: { month: 'Shu oy yetakchilari', all: 'Barcha davr yetakchilari' },
+} as const;

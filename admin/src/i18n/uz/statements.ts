@@ -1,1 +1,47 @@
-export const statements = {} as const;
+export const statements = {
+  subtitle: 'Boshlang‘ich qoldiq + kirim − chiqim = yakuniy qoldiq',
+  month: 'Hisobot oyi',
+  previousMonth: 'Oldingi oy',
+  nextMonth: 'Keyingi oy',
+  search: 'Ism yoki telefon',
+  totals: {
+    title: 'Barcha ustalar bo‘yicha',
+    openMonth: 'Oy hali tugamagan: summalar hozirgi holatni ko‘rsatadi.',
+    closedMonth: 'Oy yakunlangan: bu summalar endi o‘zgarmaydi.',
+  },
+  list: { title: 'Har bir usta bo‘yicha', text: 'Summalar so‘mda.' },
+  amounts: {
+    openingUzs: 'Boshlang‘ich qoldiq',
+    creditUzs: 'Kirim',
+    debitUzs: 'Chiqim',
+    closingUzs: 'Yakuniy qoldiq',
+    bonusUzs: 'Bonuslar',
+    creditAdjustmentUzs: 'Tuzatishlar',
+    refundUzs: 'Qaytarilgan',
+    payoutUzs: 'Pul yechish',
+    giftUzs: 'Sovg‘alar',
+    debitAdjustmentUzs: 'Tuzatishlar',
+  },
+  openingText: 'O‘tgan oydan hamyonda qolgan summa.',
+  closingText: 'Keyingi oyga o‘tadigan summa.',
+  empty: {
+    title: 'Bu oyda harakat yo‘q',
+    text: 'Balansi yoki kirim-chiqimi bor ustalar shu yerda ko‘rinadi.',
+  },
+  movements: {
+    title: 'Kirim-chiqimlar',
+    operation: 'Amal',
+    effectiveAt: 'Kuchga kirgan vaqti',
+    amount: 'Summa, so‘m',
+    emptyText: 'Qoldiq o‘tgan oydan o‘zgarishsiz o‘tgan.',
+    kinds: {
+      bonus: 'Bonus tasdiqlandi',
+      credit_adjustment: 'Balansga qo‘shildi',
+      refund: 'Balansga qaytarildi',
+      payout: 'Pul yechish so‘raldi',
+      gift: 'Sovg‘aga almashtirildi',
+      debit_adjustment: 'Balansdan ayirildi',
+    },
+  },
+  export: { action: 'XLSX yuklab olish', done: 'Fayl yuklab olindi' },
+} as const;

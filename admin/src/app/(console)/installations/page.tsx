@@ -2,9 +2,11 @@
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInstallationExport } from '@/api/exports';
 import type { InstallationFilters } from '@/api/installations';
 import { useAllProducts } from '@/api/products';
 import { useRegionOptions } from '@/api/regions';
+import { ExportButton } from '@/components/ExportButton';
 import { createOptions } from '@/components/form/Select';
 import { Page } from '@/components/Page';
 import { DayRangeFilter } from '@/components/table/DayRangeFilter';
@@ -24,10 +26,19 @@ export default function InstallationsPage(): ReactNode {
     'fromDay',
     'toDay',
   ]);
+  const installationExport = useInstallationExport(filters);
   const regionOptions = useRegionOptions();
   const { data: products = [] } = useAllProducts();
   return (
-    <Page title={t('shell.pages.installations')} actions={<InstallationTabs />}>
+    <Page
+      title={t('shell.pages.installations')}
+      actions={
+        <>
+          <ExportButton action={installationExport} />
+          <InstallationTabs />
+        </>
+      }
+    >
       <InstallationTable
         filters={filters}
         toolbar={

@@ -1,0 +1,61 @@
+import { MAX_PAGE_SIZE } from '@mohir-usta/common/limits';
+import { fetchAllPages } from '@mohir-usta/common/pagination';
+import { useQuery } from '@tanstack/react-query';
+import type { SelectOption } from '@/components/form/Select';
+import {
+  adminChangePassword,
+  adminCreateAdministrator,
+  adminDisableAdministrator,
+  adminEnableAdministrator,
+  adminListAdministrators,
+  adminResetPassword,
+} from './generated/sdk.gen';
+import type {
+  Administrator,
+  AdministratorInput,
+  AdminListAdministratorsData,
+  PasswordChangeInput,
+  PasswordResetInput,
+} from './generated/types.gen';
+import { useAction, type Action } from './useAction';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+export type AdministratorFilters = NonNullable<AdminListAdministratorsData['query']>;
+
+export function useAdministrators(filters: AdministratorFilters): PagedQuery<Administrator> {
+  return usePagedQuery(['administrators', filters], (cursor) =>
+    adminListAdministrators({ query: { ...filters, cursor } }),
+  );
+}
+
+/** Empty until the administrators have loaded. */
+export function useAdministratorOptions(): SelectOption[] {
+  const { data: administrators = [] } = useQuery({
+    queryKey: ['allAdministrators'],
+    queryFn: () =>
+      fetchAllPages((cursor) =>
+        adminListAdministrators({ query: { cursor, limit: MAX_PAGE_SIZE } }),
+      ),
+  });
+  return administrators.map(({ id, fullName }) => ({ value: id, label: fullName }));
+}
+
+export function useCreateAdministrator(): Action<AdministratorInput> {
+  return useAction((body: AdministratorInput) => adminCreateAdministrator({ body }));
+}
+
+export function useDisableAdministrator(id: string): Action<void> {
+  return useAction(() => adminDisableAdministrator({ path: { id } }));
+}
+
+export function useEnableAdministrator(id: string): Action<void> {
+  return useAction(() => adminEnableAdministrator({ path: { id } }));
+}
+
+export function useResetPassword(id: string): Action<PasswordResetInput> {
+  return useAction((body: PasswordResetInput) => adminResetPassword({ path: { id }, body }));
+}
+
+export function useChangePassword(): Action<PasswordChangeInput> {
+  return useAction((body: PasswordChangeInput) => adminChangePassword({ body }));
+}
