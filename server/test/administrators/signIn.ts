@@ -1,0 +1,5 @@
+import { createApiClient } from '../support/testServer.js';
+
+export function signIn(phone, password) {
+  return createApiClient().post('/admin/auth/login').send({ phone, password });
+}
