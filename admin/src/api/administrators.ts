@@ -1,5 +1,4 @@
 import { MAX_PAGE_SIZE } from '@mohir-usta/common/limits';
-import { fetchAllPages } from '@mohir-usta/common/pagination';
 import { useQuery } from '@tanstack/react-query';
 import type { SelectOption } from '@/components/form/Select';
 import {
@@ -28,14 +27,12 @@ export function useAdministrators(filters: AdministratorFilters): PagedQuery<Adm
   );
 }
 
-/** Empty until the administrators have loaded. */
+/** The newest `MAX_PAGE_SIZE` administrators; empty until they have loaded. */
 export function useAdministratorOptions(): SelectOption[] {
   const { data: administrators = [] } = useQuery({
-    queryKey: ['allAdministrators'],
-    queryFn: () =>
-      fetchAllPages((cursor) =>
-        adminListAdministrators({ query: { cursor, limit: MAX_PAGE_SIZE } }),
-      ),
+    queryKey: ['administratorOptions'],
+    queryFn: async () =>
+      (await adminListAdministrators({ query: { limit: MAX_PAGE_SIZE } })).data.items,
   });
   return administrators.map(({ id, fullName }) => ({ value: id, label: fullName }));
 }

@@ -4,5 +4,5 @@ export const administratorErrorTexts = {
   incorrect_password: 'Joriy parol noto‘g‘ri.',
   own_password_reset: 'O‘z parolingizni «Parolni o‘zgartirish» orqali yangilang.',
   export_too_large:
-    'Bitta faylga ko‘pi bilan 50 000 ta qator sig‘adi. Filtrlar bilan ro‘yxatni qisqartiring.',
+    'Bitta faylga ko‘pi bilan 20 000 ta o‘rnatish yoki 55 000 ta usta sig‘adi. Filtrlar bilan ro‘yxatni qisqartiring.',
 };

@@ -20,11 +20,29 @@ export const reportingSql = `
   $$;
 
   CREATE VIEW ledger_movements AS
-    SELECT md5(w.id || m.kind)::uuid AS id, w.user_id, w.title, w.created_at, m.*
+    SELECT md5(w.id || m.kind)::uuid AS id, w.user_id, w.title, m.*
     FROM wallet_txs w,
       list_ledger_movements(w.type, w.amount_uzs, w.created_at, w.confirmed_at, w.cancelled_at) m;
 
   CREATE INDEX ON wallet_txs (type) INCLUDE (amount_uzs) WHERE state = 'pending';
+  CREATE INDEX ON wallet_txs (user_id) INCLUDE (type, amount_uzs, created_at, confirmed_at, cancelled_at);
+
+  -- The time of each installer's first ledger row. Statements exist from that month on.
+  CREATE TABLE ledger_accounts (
+    user_id uuid PRIMARY KEY REFERENCES users,
+    opened_at timestamptz(3) NOT NULL
+  );
+  CREATE INDEX ON ledger_accounts (opened_at, user_id);
+
+  CREATE FUNCTION open_ledger_accounts() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    INSERT INTO ledger_accounts SELECT user_id, min(created_at) FROM new_rows GROUP BY user_id
+    ON CONFLICT (user_id) DO UPDATE SET opened_at = excluded.opened_at
+      WHERE excluded.opened_at < ledger_accounts.opened_at;
+    RETURN NULL;
+  END $$;
+  CREATE TRIGGER wallet_txs_open_accounts AFTER INSERT ON wallet_txs
+    REFERENCING NEW TABLE AS new_rows EXECUTE FUNCTION open_ledger_accounts();
 
   -- Daily totals that triggers keep exact. subject is a region id, a product id or a movement
   -- kind, according to metric. One key can have several rows, so readers must sum them.

@@ -6,6 +6,13 @@ const queueSummarySchema = z
 export type QueueSummary = z.output<typeof queueSummarySchema>;
 
 export const queuesSchema = z
-  .object({ installations: queueSummarySchema, installers: queueSummarySchema })
+  .object({
+    installations: queueSummarySchema,
+    installers: queueSummarySchema,
+    payouts: queueSummarySchema,
+    giftOrders: queueSummarySchema,
+    serviceRequests: queueSummarySchema,
+    chatThreads: queueSummarySchema,
+  })
   .meta({ id: 'Queues' });
 export type Queues = z.output<typeof queuesSchema>;

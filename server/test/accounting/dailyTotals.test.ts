@@ -42,15 +42,16 @@ async function runConcurrentActivity() {
   });
 }
 
+/** Returns an open transaction and the installer whose ledger it writes. */
 async function beginTransaction() {
   const client = new pg.Client(server.databaseUrl);
   await client.connect();
   onTestFinished(() => client.end());
-  await client.query("BEGIN; SET LOCAL lock_timeout = '1s'");
-  return client;
+  await client.query("SET lock_timeout = '1s'; BEGIN");
+  return { client, installer: await createInstaller() };
 }
 
-function insertAdjustment(client, installer, amountUzs) {
+function insertAdjustment({ client, installer }, amountUzs) {
   return client.query(
     `INSERT INTO wallet_txs (id, user_id, type, amount_uzs, state, ref_id, title, created_at, confirmed_at)
      VALUES ($1, $2, 'adjustment', $3, 'confirmed', $1, '', $4, $4)`,
@@ -102,17 +103,17 @@ it('equals plain sums of the ledger after concurrent changes', async () => {
 });
 
 it('lets two open transactions update the same totals in opposite order', async () => {
-  const [admin, installer] = [await createAdmin(), await createInstaller()];
+  const admin = await createAdmin();
   const [first, second] = [await beginTransaction(), await beginTransaction()];
-  await insertAdjustment(first, installer, 9_000);
-  await insertAdjustment(first, installer, -900);
-  await first.query('COMMIT AND CHAIN');
+  await insertAdjustment(first, 9_000);
+  await insertAdjustment(first, -900);
+  await first.client.query('COMMIT AND CHAIN');
 
-  await insertAdjustment(first, installer, 1_000);
-  await insertAdjustment(second, installer, -200);
-  await insertAdjustment(second, installer, 2_000);
-  await insertAdjustment(first, installer, -100);
-  await Promise.all([first.query('COMMIT'), second.query('COMMIT')]);
+  await insertAdjustment(first, 1_000);
+  await insertAdjustment(second, -200);
+  await insertAdjustment(second, 2_000);
+  await insertAdjustment(first, -100);
+  await Promise.all([first.client.query('COMMIT'), second.client.query('COMMIT')]);
 
   expect(await getBody(admin, '/admin/statements/totals', { month: '2027-01' })).toMatchObject({
     creditUzs: 12_000,

@@ -1,12 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
-import { loadExportRows } from '../../src/services/spreadsheets/loadExportRows.js';
+import { sequelize } from '../../src/database/sequelize.js';
 import {
   createApprovedInstallation,
   createInstallation,
 } from '../support/factories/installations.js';
 import { createAdmin, createInstaller } from '../support/factories/users.js';
 import { readSpreadsheet } from '../support/readSpreadsheet.js';
-import { sendInParallel } from '../support/requests.js';
+import { describeError, sendInParallel } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { adjustBalance, createPayout } from './ledgerActions.js';
 
@@ -86,8 +86,15 @@ it('exports more rows than one page holds', async () => {
   expect(await downloadRecords(STATEMENT_PATH)).toHaveLength(21);
 });
 
-it('refuses a list that continues beyond the row limit', async () => {
-  const rows = loadExportRows(async ({ limit }) => ({ items: Array(limit), nextCursor: 'next' }));
+it('refuses to export 20 001 installations', async () => {
+  await createInstallation(await createInstaller());
+  const copiedColumns = `user_id, product_id, photo_ids, state, bonus_base, status_level, status_pct,
+    promo_pct, bonus_total, submitted_at, received_at`;
+  await sequelize.query(
+    `INSERT INTO installations (id, client_id, serial, ${copiedColumns})
+     SELECT gen_random_uuid(), gen_random_uuid(), serial || index, ${copiedColumns}
+     FROM installations, generate_series(1, 20000) index`,
+  );
 
-  await expect(rows).rejects.toMatchObject({ status: 422, code: 'export_too_large' });
+  expect(describeError(await admin.api.get(INSTALLATION_PATH))).toBe('422 export_too_large');
 });

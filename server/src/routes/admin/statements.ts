@@ -20,7 +20,7 @@ export const adminStatementRoutes = [
     method: 'get',
     path: '/admin/statements',
     operationId: 'adminListStatements',
-    summary: 'List the statement of each installer with a balance or a movement in a month',
+    summary: 'List the monthly statement of each installer who had a ledger row by then',
     access: 'admin',
     query: statementQuerySchema,
     response: createPageSchema(statementSchema),

@@ -10,7 +10,7 @@ import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { listAdminInstallations } from '../installations/adminInstallationQueries.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { createSpreadsheet, type SpreadsheetColumn } from '../spreadsheets/createSpreadsheet.js';
-import { loadExportRows } from '../spreadsheets/loadExportRows.js';
+import { MAX_INSTALLATION_ROW_COUNT, requireAllItems } from './exportLimits.js';
 import { formatInstallerName } from './formatInstallerName.js';
 
 const STATE_LABELS: Record<InstallationState, string> = {
@@ -40,8 +40,8 @@ export async function exportInstallations(
   actorId: string,
   filter: z.output<typeof installationFilterSchema>,
 ): Promise<Download> {
-  const rows = await loadExportRows((pageQuery) =>
-    listAdminInstallations({ ...filter, ...pageQuery, order: 'newest' }),
+  const rows = requireAllItems(
+    await listAdminInstallations({ ...filter, order: 'newest', limit: MAX_INSTALLATION_ROW_COUNT }),
   );
   await recordAuditEntry(context, {
     actorId,

@@ -3,8 +3,8 @@ import type { Statement, StatementFilter } from '../../schemas/statements.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { createSpreadsheet, type SpreadsheetColumn } from '../spreadsheets/createSpreadsheet.js';
-import { loadExportRows } from '../spreadsheets/loadExportRows.js';
-import { listStatements } from '../statements/statementQueries.js';
+import { countStatements, listStatements } from '../statements/statementQueries.js';
+import { createRowLimitError, MAX_STATEMENT_ROW_COUNT, requireAllItems } from './exportLimits.js';
 import { formatInstallerName } from './formatInstallerName.js';
 
 const COLUMNS: SpreadsheetColumn<Statement>[] = [
@@ -28,7 +28,10 @@ export async function exportStatements(
   actorId: string,
   filter: StatementFilter,
 ): Promise<Download> {
-  const rows = await loadExportRows((pageQuery) => listStatements({ ...filter, ...pageQuery }));
+  const limit = MAX_STATEMENT_ROW_COUNT;
+  // Counting takes milliseconds, whereas listing sums the ledger of every installer.
+  if ((await countStatements(filter)) > limit) throw createRowLimitError(limit);
+  const rows = requireAllItems(await listStatements({ ...filter, limit }));
   await recordAuditEntry(context, {
     actorId,
     action: 'statement.export',

@@ -1,11 +1,12 @@
 import { selectPage } from '../../database/pagination.js';
-import { selectRow } from '../../database/queries.js';
+import { selectRow, type BindParameters } from '../../database/queries.js';
 import type { Page } from '../../schemas/pagination.js';
 import type {
   LedgerMovement,
   LedgerMovementQuery,
   Statement,
   StatementAmounts,
+  StatementFilter,
   StatementQuery,
 } from '../../schemas/statements.js';
 import { createSearchPatterns } from '../../text/search.js';
@@ -30,26 +31,39 @@ const AMOUNT_COLUMNS = `
   -${createMonthSum('payout', 'gift', 'debit_adjustment')} AS "debitUzs",
   coalesce(sum(amount_uzs), 0)::bigint AS "closingUzs"`;
 
-/** Lists the installers who have an opening balance or a movement in the month. */
+const ACCOUNT_TABLES = 'ledger_accounts a JOIN users u ON u.id = a.user_id';
+const FILTER_CONDITION = `a.opened_at < $end
+  AND ($regionId::text IS NULL OR u.region_id = $regionId)
+  AND ($textPattern::text IS NULL OR ${USER_SEARCH_CONDITION})`;
+
+function createFilterParameters({ month, regionId, search }: StatementFilter): BindParameters {
+  return { ...getMonthRange(month), regionId, ...createSearchPatterns(search) };
+}
+
+export async function countStatements(filter: StatementFilter): Promise<number> {
+  const { count } = await selectRow<{ count: number }>(
+    `SELECT count(*) FROM ${ACCOUNT_TABLES} WHERE ${FILTER_CONDITION}`,
+    createFilterParameters(filter),
+  );
+  return count;
+}
+
+/** Lists the installers who had a ledger row by the end of the month. */
 export function listStatements(query: StatementQuery): Promise<Page<Statement>> {
-  const { month, regionId, search } = query;
-  return selectPage<Statement & { registeredAt: Date }>(
+  return selectPage<Statement & { openedAt: Date }>(
     {
       select: `
-        SELECT u.id, u.full_name AS "fullName", u.phone, u.created_at AS "registeredAt",
+        SELECT u.id, u.full_name AS "fullName", u.phone, a.opened_at AS "openedAt",
           (SELECT name_uz FROM regions WHERE id = u.region_id) AS "regionName", amounts.*
-        FROM users u, LATERAL (
+        FROM ${ACCOUNT_TABLES}, LATERAL (
           SELECT ${AMOUNT_COLUMNS} FROM (
             SELECT kind, amount_uzs, effective_at >= $start AS is_in_month FROM ledger_movements
-            WHERE user_id = u.id AND effective_at < $end) movements
-          HAVING bool_or(is_in_month) OR sum(amount_uzs) <> 0) amounts`,
-      where: `u.role = 'installer' AND u.created_at < $end
-        AND ($regionId::text IS NULL OR u.region_id = $regionId)
-        AND ($textPattern::text IS NULL OR ${USER_SEARCH_CONDITION})`,
-      parameters: { ...getMonthRange(month), regionId, ...createSearchPatterns(search) },
-      sortColumns: ['u.created_at', 'u.id'],
+            WHERE user_id = u.id AND effective_at < $end) movements) amounts`,
+      where: FILTER_CONDITION,
+      parameters: createFilterParameters(query),
+      sortColumns: ['a.opened_at', 'a.user_id'],
       direction: 'ASC',
-      getSortTime: (statement) => statement.registeredAt,
+      getSortTime: (statement) => statement.openedAt,
     },
     query,
   );
