@@ -34,7 +34,7 @@ function listTopInstallers(period: string): Promise<TopInstaller[]> {
        SELECT u.id, u.full_name AS "fullName", r.name_uz AS "regionName",
          u.status_level AS "statusLevel", c.count AS "installationCount"
        FROM leaderboard_counters c JOIN users u ON u.id = c.user_id JOIN regions r ON r.id = u.region_id
-       WHERE c.period = $period AND c.count > 0 AND u.account_state = 'active'
+       WHERE c.period = $period AND c.is_active AND c.count > 0
        ORDER BY c.count DESC, c.user_id LIMIT $rowLimit
      ) installers ORDER BY rank, id`,
     { period, rowLimit: TOP_INSTALLER_COUNT },

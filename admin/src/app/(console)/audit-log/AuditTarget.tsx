@@ -25,7 +25,7 @@ export function AuditTarget({ entry }: { entry: AuditEntry }): ReactNode {
     case 'service_request':
       return (
         <TextLink href={`/service-requests/${targetId}`}>
-          {t('serviceRequestTitle', { number: targetName })}
+          {t('serviceRequestTitle', { number: Number(targetName) })}
         </TextLink>
       );
     case 'chat':
