@@ -1,1 +1,54 @@
-export const news = {} as const;
+export const news = {
+  subtitle: 'E’lon qilingan yangilikni barcha faol ustalar ilovada ko‘radi',
+  search: 'Yangilik sarlavhasi',
+  add: 'Yangilik qo‘shish',
+  item: 'Yangilik',
+  publishedAt: 'E’lon sanasi',
+  states: { published: 'E’lon qilingan', draft: 'Qoralama' },
+  editor: {
+    editTitle: 'Yangilikni tahrirlash',
+    title: 'Sarlavha',
+    image: 'Muqova',
+    imageHint: 'Ixtiyoriy. Ilovada 16:9 nisbatda ko‘rinadi. JPEG, PNG yoki WebP, 15 MB gacha.',
+    body: 'Matn',
+    bodyHint: 'Markdown. Faqat https: va tel: havolalari ochiladi. {{length}} / {{maxLength}}',
+    bodyTooLong: 'Matn {{maxLength}} belgidan oshmasin. Hozir: {{length}}',
+    saveDraft: 'Qoralama sifatida saqlash',
+    saved: 'Yangilik saqlandi',
+  },
+  formats: {
+    bold: 'Qalin',
+    italic: 'Kursiv',
+    heading: 'Bo‘lim nomi',
+    list: 'Ro‘yxat',
+    quote: 'Eslatma',
+    link: 'Havola',
+    image: 'Surat qo‘yish',
+  },
+  preview: {
+    label: 'Ilovadagi ko‘rinishi',
+    empty: 'Yozishni boshlang: yangilik shu yerda ustalar ko‘radigan holda chiqadi.',
+  },
+  discard: {
+    title: 'O‘zgarishlar saqlanmagan',
+    text: 'Hozir yopsangiz, kiritgan o‘zgarishlaringiz yo‘qoladi.',
+    keep: 'Yozishda davom etish',
+    confirm: 'Saqlamasdan yopish',
+  },
+  publish: {
+    action: 'E’lon qilish',
+    title: 'Yangilik e’lon qilinsinmi?',
+    text: '«{{title}}» ilovada bugungi sana bilan chiqadi.',
+    done: 'Yangilik e’lon qilindi',
+  },
+  unpublish: {
+    action: 'E’londan olish',
+    title: 'Yangilik e’londan olinsinmi?',
+    text: '«{{title}}» ilovada ko‘rinmaydi va qoralama bo‘lib qoladi.',
+    done: 'Yangilik e’londan olindi',
+  },
+  empty: {
+    title: 'Hali yangiliklar yo‘q',
+    text: 'Aksiyalar, yangi modellar va o‘rnatish qoidalari haqida ustalarga yozing.',
+  },
+} as const;
