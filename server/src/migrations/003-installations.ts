@@ -40,7 +40,7 @@ export const installationsSql = `
   CREATE INDEX ON installations USING gin (serial gin_trgm_ops);
 
   -- period is a Tashkent month such as '2027-01', or 'all'. Triggers copy region_id and is_active
-  -- from users, so that one index range yields a top list. Rows are never deleted.
+  -- from users, so that one index range yields a top list.
   CREATE TABLE leaderboard_counters (
     user_id uuid NOT NULL REFERENCES users,
     period text NOT NULL,
@@ -87,18 +87,26 @@ export const installationsSql = `
   -- so transactions cannot deadlock as long as each changes positive counts in one statement only.
   CREATE FUNCTION update_leaderboard_histogram() RETURNS trigger LANGUAGE plpgsql AS $$
   DECLARE
-    previous_counters leaderboard_counters[];
+    removed_counters leaderboard_counters[];
+    added_counters leaderboard_counters[];
   BEGIN
-    IF TG_OP = 'UPDATE' THEN
-      previous_counters := ARRAY(SELECT old_counters::leaderboard_counters FROM old_counters);
+    -- A statement that empties both tables leaves nothing to decrement.
+    IF TG_OP = 'DELETE' AND NOT EXISTS (SELECT FROM leaderboard_histogram) THEN
+      RETURN NULL;
+    END IF;
+    IF TG_OP <> 'INSERT' THEN
+      removed_counters := ARRAY(SELECT old_counters::leaderboard_counters FROM old_counters);
+    END IF;
+    IF TG_OP <> 'DELETE' THEN
+      added_counters := ARRAY(SELECT new_counters::leaderboard_counters FROM new_counters);
     END IF;
 
     INSERT INTO leaderboard_histogram AS histogram (period, area, count, installer_count)
     SELECT period, area, count, sum(delta)
     FROM (
-      SELECT *, 1 AS delta FROM new_counters
+      SELECT *, 1 AS delta FROM unnest(added_counters)
       UNION ALL
-      SELECT *, -1 FROM unnest(previous_counters)
+      SELECT *, -1 FROM unnest(removed_counters)
     ) changes, unnest(ARRAY['country', region_id]) AS area
     WHERE is_active AND count > 0
     GROUP BY period, area, count
@@ -112,5 +120,8 @@ export const installationsSql = `
     FOR EACH STATEMENT EXECUTE FUNCTION update_leaderboard_histogram();
   CREATE TRIGGER leaderboard_counters_updated AFTER UPDATE ON leaderboard_counters
     REFERENCING OLD TABLE AS old_counters NEW TABLE AS new_counters
+    FOR EACH STATEMENT EXECUTE FUNCTION update_leaderboard_histogram();
+  CREATE TRIGGER leaderboard_counters_deleted AFTER DELETE ON leaderboard_counters
+    REFERENCING OLD TABLE AS old_counters
     FOR EACH STATEMENT EXECUTE FUNCTION update_leaderboard_histogram();
 `;

@@ -154,6 +154,15 @@ it.each(['blocked', 'deleted'])('does not rank a %s installer', async (accountSt
   expect(await getRanking(installer)).toEqual({ items: ['1. Aziz: 1'], ownEntry: '1. Aziz: 1' });
 });
 
+it('raises the rank after a higher installer deletes their account', async () => {
+  const deletedInstaller = await createRankedInstaller('Jasur', 5);
+  const installer = await createRankedInstaller('Aziz', 1);
+
+  await deletedInstaller.api.delete('/me').expect(204);
+
+  expect(await getRanking(installer)).toEqual({ items: ['1. Aziz: 1'], ownEntry: '1. Aziz: 1' });
+});
+
 it('counts an approval made during a block once the block is undone', async () => {
   const blockedInstaller = await createInstaller({ fullName: 'Jasur' });
   const { id } = await createInstallation(blockedInstaller);
