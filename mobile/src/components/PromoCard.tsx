@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CatalogueProduct, Promo } from '../api/generated/types.gen';
 import { layout, radii, spacing } from '../constants/layout';
+import { useIsCompactWidth } from '../hooks/useIsCompactWidth';
 import { useAppNavigation } from '../navigation/routes';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -36,6 +37,9 @@ function describeScope({ promo, products }: PromoCardProps, t: TFunction): strin
 export function PromoCard({ promo, products }: PromoCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  // On a narrow screen the caption would otherwise wrap at the date's hyphen.
+  const separator = useIsCompactWidth() ? '\n' : ' · ';
+  const endText = t('home.promoEnd', { date: formatDate(promo.endsAt) });
   return (
     <Touchable
       onPress={() => navigation.navigate('Promo', { id: promo.id })}
@@ -49,7 +53,7 @@ export function PromoCard({ promo, products }: PromoCardProps): ReactNode {
           {promo.title}
         </Text>
         <Text variant="caption" color="accentText">
-          {`${describeScope({ promo, products }, t)} · ${t('home.promoEnd', { date: formatDate(promo.endsAt) })}`}
+          {describeScope({ promo, products }, t) + separator + endText}
         </Text>
       </View>
       <Icon name="chevron-right" color="accentText" />

@@ -13,14 +13,17 @@ import { getExpectedBonus } from '../scan/getExpectedBonus';
 import { ProductRow } from './ProductRow';
 
 const STATUS_LEVELS: StatusLevel[] = ['bronze', 'silver', 'gold'];
+/** Three amounts of this size do not fit side by side. */
+const MIN_STACKED_AMOUNT_UZS = 1_000_000;
 
 interface LevelBonusProps {
   level: StatusLevel;
   amountUzs: number;
   isOwnLevel: boolean;
+  isStacked: boolean;
 }
 
-function LevelBonus({ level, amountUzs, isOwnLevel }: LevelBonusProps): ReactNode {
+function LevelBonus({ level, amountUzs, isOwnLevel, isStacked }: LevelBonusProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const levelName = t(`statusLevel.${level}`);
@@ -33,7 +36,7 @@ function LevelBonus({ level, amountUzs, isOwnLevel }: LevelBonusProps): ReactNod
       accessible
       role="group"
       aria-label={label}
-      style={[styles.level, isOwnLevel && styles.ownLevel]}
+      style={[styles.level, isStacked && styles.stackedLevel, isOwnLevel && styles.ownLevel]}
     >
       <Text variant="small" color={isOwnLevel ? level : 'textSecondary'}>
         {levelName}
@@ -51,6 +54,7 @@ function LevelBonus({ level, amountUzs, isOwnLevel }: LevelBonusProps): ReactNod
 export function ProductCard({ product }: { product: CatalogueProduct }): ReactNode {
   const { t } = useTranslation();
   const { statusLevel, promoPct, bonusTotal } = getExpectedBonus(product);
+  const isStacked = Math.max(...Object.values(product.bonusByStatus)) >= MIN_STACKED_AMOUNT_UZS;
   return (
     <Card style={styles.card}>
       <ProductRow product={product} />
@@ -61,6 +65,7 @@ export function ProductCard({ product }: { product: CatalogueProduct }): ReactNo
             level={level}
             amountUzs={product.bonusByStatus[level]}
             isOwnLevel={level === statusLevel}
+            isStacked={isStacked}
           />
         ))}
       </View>
@@ -90,6 +95,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,
     backgroundColor: colors.neutralTint,
+  },
+  stackedLevel: {
+    width: '100%',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
   },
   ownLevel: { backgroundColor: colors.primary },
   promo: {

@@ -1,6 +1,6 @@
 'use client';
 
-import { formatDateTime } from '@mohir-usta/common/dates';
+import { formatRelativeDay } from '@mohir-usta/common/dates';
 import { Newspaper, Plus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +74,7 @@ export default function NewsPage(): ReactNode {
             header: t('news.publishedAt'),
             renderCell: ({ publishedAt }) => (
               <span className="whitespace-nowrap">
-                {publishedAt ? formatDateTime(publishedAt) : '—'}
+                {publishedAt ? formatRelativeDay(publishedAt) : '—'}
               </span>
             ),
           },
