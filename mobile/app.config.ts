@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const NAVY = '#0B1E3F';
+const ORANGE = '#FF6B00';
 const APPLICATION_ID = 'uz.mohirusta.app';
 const CAMERA_PERMISSION_TEXT =
   'Kamera seriya raqamini skanerlash va o‘rnatilgan qurilmani suratga olish uchun kerak.';
@@ -69,6 +70,12 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
       },
     ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ORANGE, defaultChannel: 'default' },
+    ],
+    '@rnmapbox/maps',
+    './plugins/withNavigationSchemes',
     // Firebase's Swift packages require dynamic frameworks.
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ...firebasePlugins,

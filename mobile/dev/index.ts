@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { registerApp } from '../src/registerApp';
 import type { Device } from '../src/services/dependencies';
+import { createFakePushGateway } from './createFakePushGateway';
+import { FakeMap } from './FakeMap';
 
 const API_PORT = 4000;
 
@@ -24,4 +26,6 @@ registerApp({
   ...loadDevice(),
   apiOrigin: getApiOrigin(),
   crashReporter: { reportError: (error) => console.error('Crash report:', error) },
+  pushGateway: createFakePushGateway(),
+  LocationMap: FakeMap,
 });

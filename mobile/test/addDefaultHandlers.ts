@@ -41,6 +41,9 @@ export function addDefaultHandlers(api) {
     promos: [],
     installations: [],
     walletTxs: [],
+    openRequests: [],
+    assignedRequests: [],
+    notifications: [],
   };
 
   api.setResponse('GET /health/ready', { status: 'ok' });
@@ -68,5 +71,18 @@ export function addDefaultHandlers(api) {
     records.installations.find(({ id }) => id === params.id),
   );
   api.setHandler('POST /installations', ({ body }) => storeInstallation(records, body));
+  api.setHandler('GET /service-requests', () => createPage(records.openRequests));
+  api.setHandler('GET /service-requests/assigned', () => createPage(records.assignedRequests));
+  api.setHandler('GET /service-requests/counts', () => ({
+    openCount: records.openRequests.length,
+    takenCount: records.assignedRequests.filter(({ state }) => state === 'taken').length,
+  }));
+  api.setHandler('GET /notifications', () => createPage(records.notifications));
+  api.setHandler('GET /notifications/unread-count', () => ({
+    unreadCount: records.notifications.filter(({ readAt }) => readAt === null).length,
+  }));
+  api.setHandler('POST /notifications/read', ({ body }) => {
+    for (const notification of records.notifications) notification.readAt = body.readUntil;
+  });
   return records;
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
+import { createFakePushGateway } from '../dev/createFakePushGateway';
 
-function createPermissionGate() {
+function createPermissionGate(service = {}) {
   const gate = {
+    ...service,
     permission: 'granted',
     getPermission: async () => gate.permission,
     requestPermission: jest.fn(async () => gate.permission),
@@ -74,6 +76,8 @@ export function createFakeDevice() {
         return () => networkListeners.delete(listener);
       },
     },
+    pushGateway: createPermissionGate(createFakePushGateway()),
+    LocationMap: (props) => <View testID="map" {...props} />,
     haptics: { signalSuccess: jest.fn() },
     crashReporter: { reportError: jest.fn() },
     generateUuid: () => randomUUID(),

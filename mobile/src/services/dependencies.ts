@@ -4,9 +4,11 @@ import type { CrashReporter } from './crashReports/CrashReporter';
 import type { Haptics } from './haptics/Haptics';
 import type { LinkOpener } from './linking/LinkOpener';
 import type { LocationProvider } from './location/LocationProvider';
+import type { LocationMap } from './map/LocationMap';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { PhotoPicker } from './photos/PhotoPicker';
 import type { PhotoStorage } from './photos/PhotoStorage';
+import type { PushGateway } from './push/PushGateway';
 import type { Scanner } from './scanner/Scanner';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -27,6 +29,9 @@ export interface Device {
 export interface AppDependencies extends Device {
   apiOrigin: string;
   crashReporter: CrashReporter;
+  pushGateway: PushGateway;
+  /** Null in a build without a Mapbox token. */
+  LocationMap: LocationMap | null;
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);

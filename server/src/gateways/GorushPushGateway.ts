@@ -104,7 +104,7 @@ export class GorushPushGateway implements PushGateway {
       priority: 'high',
     };
     // FCM accepts only strings as data values.
-    const data = { type: payload.type, refId: payload.refId ?? undefined };
+    const data = { id: payload.id, type: payload.type, refId: payload.refId ?? undefined };
     if (platform === 'android') return { ...message, data };
     // On iOS, expo-notifications reads custom data only from the top-level `body` key.
     return { ...message, topic: this.config.iosBundleId, sound: 'default', data: { body: data } };
