@@ -12,7 +12,7 @@ import type {
 } from './generated/types.gen';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-const MOVEMENT_PAGE_SIZE = 8;
+const MOVEMENT_PAGE_SIZE = 7;
 
 export type StatementFilters = AdminListStatementsData['query'];
 

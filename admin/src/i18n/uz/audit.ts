@@ -49,7 +49,7 @@ const actions: Record<AuditAction, string> = {
 
 export const audit = {
   subtitle: 'Kim, qachon va nimani o‘zgartirgan',
-  search: 'Ism, telefon, seriya raqami yoki nom',
+  search: 'Ism, telefon, seriya yoki nom',
   actor: 'Kim',
   actorAndTime: 'Kim, qachon',
   action: 'Amal',

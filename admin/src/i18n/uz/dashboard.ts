@@ -18,7 +18,7 @@ export const dashboard = {
     availableUzs: 'Hamyonlarda',
     requestedPayoutUzs: 'To‘lanmagan so‘rovlar',
     placedGiftUzs: 'Topshirilmagan sovg‘alar',
-    pendingBonus: 'Yana {{amount}} bonus tekshiruvda.',
+    pendingBonus: 'Tekshiruvdagi bonuslar: {{amount}}',
   },
   statistics: {
     title: 'Dastur natijalari',

@@ -43,10 +43,16 @@ export function TimelineChart({
       <XAxis
         {...AXIS_PROPS}
         dataKey="startDay"
-        minTickGap={20}
+        minTickGap={16}
         tickFormatter={(startDay: string) => formatInterval(startDay, interval)}
       />
-      <YAxis {...AXIS_PROPS} width="auto" allowDecimals={false} tickFormatter={formatAxisNumber} />
+      <YAxis
+        {...AXIS_PROPS}
+        width="auto"
+        niceTicks="snap125"
+        allowDecimals={false}
+        tickFormatter={formatAxisNumber}
+      />
       <Tooltip
         separator=": "
         cursor={{ stroke: colors.inputBorder }}

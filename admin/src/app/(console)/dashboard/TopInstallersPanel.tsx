@@ -35,7 +35,11 @@ export function TopInstallersPanel({ title, installers }: TopInstallersPanelProp
                   title={fullName}
                   href={`/installers/${id}`}
                   caption={regionName}
-                  leading={<Avatar fullName={fullName} />}
+                  leading={
+                    <span className="hidden @md:block">
+                      <Avatar fullName={fullName} />
+                    </span>
+                  }
                 />
               </span>
               <span className="hidden @md:block">

@@ -35,7 +35,7 @@ function AmountCard({ amounts, field, icon: Icon, tone, children }: AmountCardPr
       <p className="my-2.5">
         <span
           className={clsx(
-            'text-[1.375rem] font-extrabold tracking-tight',
+            'text-[1.375rem] font-extrabold',
             isResult ? 'text-on-primary' : 'text-primary',
           )}
         >

@@ -56,7 +56,11 @@ export function StatementTable({ filters }: { filters: StatementFilters }): Reac
                 title={formatInstallerName(fullName)}
                 href={`/installers/${id}`}
                 caption={regionName}
-                leading={<Avatar fullName={fullName} />}
+                leading={
+                  <span className="max-xl:hidden">
+                    <Avatar fullName={fullName} />
+                  </span>
+                }
               />
             ),
           },
