@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createInstallation, createWalletTx } from '../../../test/factories';
+import { createGiftOrder, createPayout } from '../../../test/spendingFactories';
 import { api, records, renderSignedInApp } from '../../../test/testApp';
 import { pressButton, pressTab } from '../../../test/userActions';
 
@@ -38,6 +39,30 @@ it("opens a bonus row's installation", async () => {
   await pressButton('+120 000');
 
   expect(await screen.findByText('Tekshirilmoqda')).toBeVisible();
+});
+
+it.each([
+  ['payout', '/payouts', createPayout({ state: 'rejected', rejectReason: 'Xato topildi' })],
+  ['gift', '/gift-orders', createGiftOrder({ state: 'cancelled', cancelReason: 'Xato topildi' })],
+  [
+    'adjustment',
+    '/adjustments',
+    {
+      kind: 'manual',
+      amountUzs: -50_000,
+      reason: 'Xato topildi',
+      sourceId: null,
+      createdAt: '2027-01-05T04:12:00Z',
+    },
+  ],
+])('opens the reason of a row of type %s', async (type, path, record) => {
+  records.walletTxs = [createWalletTx({ type, amountUzs: -50_000, refId: 'record-1' })];
+  api.setResponse(`GET ${path}/record-1`, record);
+  await openWallet();
+
+  await pressButton('−50 000');
+
+  expect(await screen.findByText('Xato topildi')).toBeVisible();
 });
 
 it('explains an empty history', async () => {
