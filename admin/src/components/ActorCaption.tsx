@@ -11,7 +11,8 @@ export function ActorCaption({ name, time }: ActorCaptionProps): ReactNode {
   return (
     time && (
       <span className="mt-0.5 block text-sm font-normal text-text-secondary">
-        {name} · <span className="inline-block">{formatDateTime(time)}</span>
+        {name}
+        <span className="block">{formatDateTime(time)}</span>
       </span>
     )
   );

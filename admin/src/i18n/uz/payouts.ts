@@ -3,7 +3,6 @@ export const payouts = {
   queueSubtitle: 'Eng eski so‘rov birinchi turadi',
   historySubtitle: 'Barcha pul yechish so‘rovlari',
   card: 'Karta',
-  holderName: 'Karta egasi',
   requestedAt: 'So‘ralgan vaqt',
   bankReference: 'Bank hujjati raqami',
   open: 'Ko‘rish',
@@ -44,6 +43,7 @@ export const payouts = {
     text: '{{summary}}. Faylda to‘liq karta raqamlari bo‘ladi, so‘rovlar esa sizga band qilinadi.',
     repeated:
       '{{count}} ta so‘rovning karta raqamini avval olgansiz. Pul ikki marta o‘tmasligini tekshiring.',
+    flagged: '{{count}} ta so‘rovning kartasi boshqa hisoblarda ham saqlangan.',
     submit: 'Yuklab olish',
     done: 'Ro‘yxat yuklab olindi',
   },

@@ -41,6 +41,7 @@ export const payouts = {
       title: 'Raqamni tekshiring',
       text: 'Raqamda xato borga o‘xshaydi. Xato raqamga o‘tkazilgan pul sizga yetib bormaydi.',
       confirm: 'Raqam to‘g‘ri, saqlash',
+      edit: 'Raqamni tuzatish',
     },
     empty: {
       title: 'Saqlangan karta yo‘q',

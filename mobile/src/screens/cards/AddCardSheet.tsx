@@ -75,10 +75,15 @@ export function AddCardSheet({ form, onAdded, onClose }: AddCardSheetProps): Rea
       )}
       <ErrorNotice error={error} />
       <Button
+        variant={isWarningShown ? 'outline' : 'accent'}
         label={t(isWarningShown ? 'payouts.cards.checksum.confirm' : 'general.save')}
         isBusy={isPending}
         onPress={saveCard}
       />
+      {/* This button takes the position of Save, so a double tap cannot confirm the warning. */}
+      {isWarningShown && (
+        <Button label={t('payouts.cards.checksum.edit')} onPress={() => form.setFocus('pan')} />
+      )}
     </Sheet>
   );
 }

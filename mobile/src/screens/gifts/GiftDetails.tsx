@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Gift } from '../../api/generated/types.gen';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { Photo } from '../../components/photos/Photo';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
-import { layout, radii, spacing } from '../../constants/layout';
+import { layout, spacing } from '../../constants/layout';
 import { BalanceProgress } from './BalanceProgress';
+import { GiftPhoto } from './GiftPhoto';
 import { StockChip } from './StockChip';
 
 interface GiftDetailsProps {
@@ -21,7 +21,7 @@ export function GiftDetails({ gift, availableUzs }: GiftDetailsProps): ReactNode
   const { t } = useTranslation();
   return (
     <>
-      <Photo photo={{ url: gift.imageUrl }} style={styles.photo} />
+      <GiftPhoto imageUrl={gift.imageUrl} />
       <Card style={styles.summary}>
         <Text role="heading" variant="heading" color="primary">
           {gift.name}
@@ -44,7 +44,6 @@ export function GiftDetails({ gift, availableUzs }: GiftDetailsProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 1.35, borderRadius: radii.hero },
   summary: { gap: spacing.sm },
   costRow: { flexWrap: 'wrap', gap: spacing.sm },
   balance: { paddingTop: spacing.xs },

@@ -27,4 +27,4 @@ export function GiftOrderRow({ order }: { order: GiftOrder }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ details: { flexWrap: 'wrap', gap: spacing.xs } });
+const styles = StyleSheet.create({ details: { flexWrap: 'wrap', marginTop: 2, gap: spacing.xs } });

@@ -3,22 +3,20 @@ import { formatDateTime } from '@mohir-usta/common/dates';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { GiftOrder } from '../../api/generated/types.gen';
 import { useGiftOrder } from '../../api/gifts';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Photo } from '../../components/photos/Photo';
 import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Timeline, type TimelineStep } from '../../components/Timeline';
 import { ValueRow } from '../../components/ValueRow';
-import { radii } from '../../constants/layout';
 import type { AppScreenProps } from '../../navigation/routes';
 import { SupportButton } from '../wallet/SupportButton';
 import { GiftOrderStateChip } from './GiftOrderStateChip';
+import { GiftPhoto } from './GiftPhoto';
 
 function listSteps({ state, createdAt, decidedAt }: GiftOrder, t: TFunction): TimelineStep[] {
   const placed: TimelineStep = {
@@ -70,7 +68,7 @@ export function GiftOrderScreen({ route }: AppScreenProps<'GiftOrder'>): ReactNo
                   text={order.cancelReason}
                 />
               )}
-              <Photo photo={{ url: order.imageUrl }} style={styles.photo} />
+              <GiftPhoto imageUrl={order.imageUrl} />
               <RowGroup>
                 <ListRow title={order.giftName} />
                 <ValueRow isTotal label={t('gifts.cost')} value={formatUzs(order.costUzs)} />
@@ -84,7 +82,3 @@ export function GiftOrderScreen({ route }: AppScreenProps<'GiftOrder'>): ReactNo
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 1.5, borderRadius: radii.hero },
-});

@@ -32,16 +32,16 @@ export function GiftTile({ gift, availableUzs }: GiftTileProps): ReactNode {
           photo={{ url: imageUrl }}
           style={[styles.photo, stock === 0 && styles.soldOutPhoto]}
         />
-        <View style={styles.texts}>
-          <View style={styles.heading}>
-            <Text variant="captionStrong" numberOfLines={2}>
-              {name}
-            </Text>
-            <Text variant={isCompact ? 'captionStrong' : 'bodyHeavy'} color="primary">
-              {formatUzs(costUzs)}
-            </Text>
-          </View>
+        <View style={styles.stock}>
           <StockChip stock={stock} />
+        </View>
+        <View style={styles.texts}>
+          <Text variant={isCompact ? 'caption' : 'body'} numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant={isCompact ? 'captionStrong' : 'bodyHeavy'} color="primary">
+            {formatUzs(costUzs)}
+          </Text>
           {stock > 0 && <BalanceProgress costUzs={costUzs} availableUzs={availableUzs} />}
         </View>
       </Card>
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 6 },
   photo: { width: '100%', aspectRatio: 1.25 },
   soldOutPhoto: { opacity: 0.5 },
-  texts: { gap: spacing.sm, padding: spacing.xs, paddingTop: spacing.sm },
-  heading: { gap: 2 },
+  stock: { position: 'absolute', top: 10, left: 10, right: 10 },
+  texts: { gap: spacing.xs, padding: spacing.xs, paddingTop: spacing.sm },
 });

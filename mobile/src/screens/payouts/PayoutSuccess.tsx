@@ -17,7 +17,7 @@ export function PayoutSuccess({ payout }: { payout: Payout }): ReactNode {
         icon="credit-card"
         tone="info"
         title={formatUzs(payout.amountUzs)}
-        subtitle={`${formatCardTitle(payout.card, t)} · ${formatDateTime(payout.createdAt)}`}
+        subtitle={`${formatCardTitle(payout.card, t)}\n${formatDateTime(payout.createdAt)}`}
         onPress={() => navigation.replace('Payout', { id: payout.id })}
       />
     </SpendingSuccess>

@@ -9,5 +9,5 @@ export interface PayoutValues {
 /** Groups plain digits. Other text stays for validation, so `500,50` never becomes 50 050. */
 export function formatAmountInput(text: string): string {
   const compactText = text.replace(/\s/g, '');
-  return /^\d+$/.test(compactText) ? formatNumber(Number(compactText)) : text;
+  return /^[1-9]\d*$/.test(compactText) ? formatNumber(Number(compactText)) : text;
 }

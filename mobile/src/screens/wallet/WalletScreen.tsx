@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WalletTx } from '../../api/generated/types.gen';
 import { useWallet, useWalletTxs } from '../../api/wallet';
 import { CardSegment } from '../../components/CardSegment';
+import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
 import { ScanButton } from '../../components/ScanButton';
@@ -14,6 +15,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import { spacing } from '../../constants/layout';
+import { useAppNavigation } from '../../navigation/routes';
 import { WalletSummary } from './WalletSummary';
 import { WalletTxRow } from './WalletTxRow';
 
@@ -26,6 +28,7 @@ function isSameDay(walletTx: WalletTx, otherTx: WalletTx | undefined): boolean {
 
 export function WalletScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const walletQuery = useWallet();
   const historyQuery = useWalletTxs();
   const walletTxs = historyQuery.data ?? [];
@@ -36,7 +39,18 @@ export function WalletScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('wallet.title')} query={walletQuery}>
+    <Screen
+      title={t('wallet.title')}
+      query={walletQuery}
+      headerTrailing={
+        <IconButton
+          variant="outline"
+          icon="credit-card"
+          label={t('payouts.cards.title')}
+          onPress={() => navigation.navigate('Cards')}
+        />
+      }
+    >
       {walletQuery.data ? (
         <PagedList
           query={historyQuery}

@@ -15,6 +15,7 @@ export function ExportDialog({ payouts, onClose }: ExportDialogProps): ReactNode
   const { t } = useTranslation();
   const { mutateAsync: exportPayouts } = useExportPayouts(payouts.map(({ id }) => id));
   const claimedCount = payouts.filter((payout) => payout.claimedBy).length;
+  const flaggedCount = payouts.filter((payout) => payout.sharedCardAccounts.length > 0).length;
   return (
     <ConfirmDialog
       title={t('payouts.export.title')}
@@ -26,6 +27,9 @@ export function ExportDialog({ payouts, onClose }: ExportDialogProps): ReactNode
     >
       {claimedCount > 0 && (
         <Notice tone="pending">{t('payouts.export.repeated', { count: claimedCount })}</Notice>
+      )}
+      {flaggedCount > 0 && (
+        <Notice tone="danger">{t('payouts.export.flagged', { count: flaggedCount })}</Notice>
       )}
     </ConfirmDialog>
   );

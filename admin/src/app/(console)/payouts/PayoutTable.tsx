@@ -1,16 +1,15 @@
-import { formatNumber } from '@mohir-usta/common/amounts';
-import { formatAge } from '@mohir-usta/common/dates';
 import { formatInstallerName } from '@mohir-usta/common/names';
 import { formatPhone } from '@mohir-usta/common/phone';
-import { CreditCard, TriangleAlert } from 'lucide-react';
+import { ChevronRight, CreditCard, TriangleAlert } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminPayout } from '@/api/generated/types.gen';
 import type { PagedQuery } from '@/api/usePagedQuery';
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { RecordSummary } from '@/components/RecordSummary';
 import { StateView } from '@/components/StateView';
+import { AmountCell } from '@/components/table/AmountCell';
 import { DataTable, type Column } from '@/components/table/DataTable';
 import { SearchFilter } from '@/components/table/SearchFilter';
 import { PayoutDialog } from './PayoutDialog';
@@ -30,7 +29,7 @@ function CardCell({ payout: { card, sharedCardAccounts } }: { payout: AdminPayou
     <span className="flex flex-wrap items-center gap-x-3 gap-y-1">
       <RecordSummary
         title={`${t(`cardBrand.${card.brand}`)} ${card.maskedPan}`}
-        caption={card.holderName}
+        caption={<span className="line-clamp-1 max-w-44 wrap-anywhere">{card.holderName}</span>}
       />
       {sharedCardAccounts.length > 0 && (
         <Badge tone="danger" icon={TriangleAlert}>
@@ -81,21 +80,18 @@ export function PayoutTable({
             header: t('wallet.amount'),
             isRightAligned: true,
             renderCell: ({ amountUzs, createdAt }) => (
-              <>
-                {formatNumber(amountUzs)}
-                <span className="block text-sm font-normal text-text-secondary">
-                  {formatAge(createdAt)}
-                </span>
-              </>
+              <AmountCell amountUzs={amountUzs} createdAt={createdAt} />
             ),
           },
           {
-            header: t('general.actions'),
+            header: <span className="sr-only">{t('general.actions')}</span>,
             isRightAligned: true,
             renderCell: ({ id }) => (
-              <Button size="small" variant="outline" onClick={() => setOpenPayoutId(id)}>
-                {t('payouts.open')}
-              </Button>
+              <IconButton
+                icon={ChevronRight}
+                label={t('payouts.open')}
+                onClick={() => setOpenPayoutId(id)}
+              />
             ),
           },
         ]}

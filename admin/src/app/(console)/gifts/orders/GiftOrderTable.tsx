@@ -1,5 +1,3 @@
-import { formatNumber } from '@mohir-usta/common/amounts';
-import { formatDateTime } from '@mohir-usta/common/dates';
 import { GIFT_ORDER_STATE_TONES } from '@mohir-usta/common/labels/wallet';
 import { formatInstallerName } from '@mohir-usta/common/names';
 import { formatPhone } from '@mohir-usta/common/phone';
@@ -12,6 +10,7 @@ import { ActorCaption } from '@/components/ActorCaption';
 import { Badge } from '@/components/Badge';
 import { RecordSummary } from '@/components/RecordSummary';
 import { StateView } from '@/components/StateView';
+import { AmountCell } from '@/components/table/AmountCell';
 import { DataTable } from '@/components/table/DataTable';
 import { SearchFilter } from '@/components/table/SearchFilter';
 import { Thumbnail } from '@/components/Thumbnail';
@@ -58,10 +57,10 @@ export function GiftOrderTable({ filters, toolbar }: GiftOrderTableProps): React
       columns={[
         {
           header: t('gifts.gift'),
-          renderCell: ({ giftName, imageUrl, createdAt }) => (
+          renderCell: ({ giftName, imageUrl }) => (
             <RecordSummary
               title={giftName}
-              caption={formatDateTime(createdAt)}
+
               leading={<Thumbnail fileUrl={imageUrl} className="size-12" />}
             />
           ),
@@ -85,7 +84,9 @@ export function GiftOrderTable({ filters, toolbar }: GiftOrderTableProps): React
         {
           header: t('gifts.cost'),
           isRightAligned: true,
-          renderCell: (order) => formatNumber(order.costUzs),
+          renderCell: (order) => (
+            <AmountCell amountUzs={order.costUzs} createdAt={order.createdAt} />
+          ),
         },
         {
           header: t('general.actions'),

@@ -47,14 +47,15 @@ export function WalletHistory({ installerId }: { installerId: string }): ReactNo
         { header: t('wallet.time'), renderCell: (walletTx) => formatDateTime(walletTx.createdAt) },
         {
           header: t('general.state'),
-          renderCell: ({ type, state }) => (
-            <Badge tone={STATE_TONES[state]}>{t(`walletTxState.${type}.${state}`)}</Badge>
-          ),
-        },
-        {
-          header: t('general.reason'),
-          renderCell: ({ reason }) => (
-            <span className="block max-w-xs text-sm wrap-anywhere">{reason}</span>
+          renderCell: ({ type, state, reason }) => (
+            <>
+              <Badge tone={STATE_TONES[state]}>{t(`walletTxState.${type}.${state}`)}</Badge>
+              {reason && (
+                <p className="mt-0.5 max-w-64 text-sm wrap-anywhere text-text-secondary">
+                  {reason}
+                </p>
+              )}
+            </>
           ),
         },
         {
