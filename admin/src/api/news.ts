@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   adminCreateNewsItem,
   adminGetNewsItem,
@@ -25,11 +25,11 @@ export function useNews(filters: NewsFilters): PagedQuery<AdminNewsSummary> {
   );
 }
 
-export function useNewsItem(id: string): UseQueryResult<AdminNewsItem> {
+export function useNewsItem(id: string | undefined): UseQueryResult<AdminNewsItem> {
   return useQuery({
     queryKey: ['newsItem', id],
-    queryFn: async () => (await adminGetNewsItem({ path: { id } })).data,
-    // The editor copies the first result, so a cached one would undo a colleague's later edit.
+    queryFn: id ? async () => (await adminGetNewsItem({ path: { id } })).data : skipToken,
+    // Editing a cached copy could undo a colleague's later change.
     gcTime: 0,
   });
 }

@@ -1,19 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { NewsInput } from '@/api/generated/types.gen';
 import { useNewsItem } from '@/api/news';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { QueryContent } from '@/components/QueryContent';
-import { NewsForm, type NewsFormProps } from './NewsForm';
+import { NewsForm } from './NewsForm';
 
-function StoredNewsForm({ itemId, ...formProps }: NewsFormProps & { itemId: string }): ReactNode {
-  const itemQuery = useNewsItem(itemId);
-  return (
-    <QueryContent query={itemQuery}>
-      {(item) => <NewsForm item={item} {...formProps} />}
-    </QueryContent>
-  );
-}
+const CONTENT_FIELDS = ['title', 'bodyMd', 'imageUrl'] as const;
 
 function useUnloadConfirmation(isEnabled: boolean): void {
   useEffect(() => {
@@ -33,12 +28,22 @@ export function NewsEditorDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const [isDirty, setIsDirty] = useState(false);
+  const itemQuery = useNewsItem(itemId);
+  const { title = '', bodyMd = '', imageUrl = null } = itemQuery.data ?? {};
+  const savedValues = { title, bodyMd, imageUrl, draft: false };
+  const form = useForm<NewsInput>({ values: savedValues, resetOptions: { keepDirtyValues: true } });
   const [isConfirming, setIsConfirming] = useState(false);
-  useUnloadConfirmation(isDirty);
+  useUnloadConfirmation(Object.keys(form.formState.dirtyFields).length > 0);
 
-  const requestClose = (): void => (isDirty ? setIsConfirming(true) : onClose());
-  const formProps = { onDirtyChange: setIsDirty, onCancel: requestClose, onSaved: onClose };
+  function requestClose(): void {
+    // formState lags a render behind the input, so it could miss the last keystroke or paste.
+    if (CONTENT_FIELDS.every((name) => form.getValues(name) === savedValues[name])) onClose();
+    else setIsConfirming(true);
+  }
+
+  const newsForm = (
+    <NewsForm form={form} item={itemQuery.data} onCancel={requestClose} onSaved={onClose} />
+  );
 
   return (
     <Dialog
@@ -46,7 +51,7 @@ export function NewsEditorDialog({
       title={t(itemId ? 'news.editor.editTitle' : 'news.add')}
       onClose={requestClose}
     >
-      {itemId ? <StoredNewsForm itemId={itemId} {...formProps} /> : <NewsForm {...formProps} />}
+      {itemId ? <QueryContent query={itemQuery}>{() => newsForm}</QueryContent> : newsForm}
       {isConfirming && (
         <Dialog
           title={t('news.discard.title')}

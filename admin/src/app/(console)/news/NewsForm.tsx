@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '@mohir-usta/common/limits';
 import { useIsMutating } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AdminNewsItem, NewsInput } from '@/api/generated/types.gen';
 import { useSaveNewsItem } from '@/api/news';
@@ -13,29 +13,22 @@ import { useToast } from '@/hooks/useToast';
 import { NewsBodyField } from './NewsBodyField';
 import { NewsPreview } from './NewsPreview';
 
-export interface NewsFormProps {
-  onDirtyChange(isDirty: boolean): void;
+interface NewsFormProps {
+  form: UseFormReturn<NewsInput>;
+  /** Omitted for a new item. */
+  item?: AdminNewsItem;
   onCancel(): void;
   onSaved(): void;
 }
 
-function createDefaultValues(item: AdminNewsItem | undefined): NewsInput {
-  const { title = '', bodyMd = '', imageUrl = null } = item ?? {};
-  return { title, bodyMd, imageUrl, draft: false };
-}
-
-export function NewsForm(props: NewsFormProps & { item?: AdminNewsItem }): ReactNode {
-  const { item, onDirtyChange, onCancel, onSaved } = props;
+export function NewsForm({ form, item, onCancel, onSaved }: NewsFormProps): ReactNode {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const { mutateAsync: saveNewsItem } = useSaveNewsItem(item?.id);
-  const form = useForm<NewsInput>({ defaultValues: createDefaultValues(item) });
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting } = useFormState({ control: form.control });
   const isDraft = useWatch({ control: form.control, name: 'draft' });
   // Saving during an image upload would store the item without that image.
   const isRequestPending = useIsMutating() > 0;
-
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   async function submitValues(values: NewsInput): Promise<void> {
     await saveNewsItem(values);
