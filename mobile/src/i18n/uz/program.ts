@@ -35,9 +35,9 @@ export const program = {
     },
     note: 'Tasdiqlangan o‘rnatishlar va ularning bonusi yuborilgan kun bo‘yicha hisoblanadi.',
     empty: {
-      title: 'Bu oyda tasdiqlangan o‘rnatish yo‘q',
+      title: 'Bu oyda natija yo‘q',
       currentMonth: 'Birinchi o‘rnatish tasdiqlangach, grafiklar shu yerda chiqadi.',
-      pastMonth: 'Natijalarni ko‘rish uchun boshqa oyni tanlang.',
+      pastMonth: 'Tasdiqlangan o‘rnatish bo‘lmagan. Boshqa oyni tanlab ko‘ring.',
     },
   },
   catalogue: {

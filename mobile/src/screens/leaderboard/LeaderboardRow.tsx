@@ -19,9 +19,11 @@ export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactNod
         {formatNumber(entry.rank)}
       </Text>
       <Avatar fullName={entry.fullName} fill={isCurrentUser ? 'accent' : 'neutralTint'} />
-      <Text variant={isCurrentUser ? 'bodyStrong' : 'body'} numberOfLines={2} style={layout.fill}>
-        {name}
-      </Text>
+      <View style={layout.fill}>
+        <Text variant={isCurrentUser ? 'bodyStrong' : 'body'} numberOfLines={2}>
+          {name}
+        </Text>
+      </View>
       <Text variant="bodyStrong" color="primary">
         {countText}
       </Text>

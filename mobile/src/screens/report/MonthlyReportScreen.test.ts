@@ -115,7 +115,7 @@ it('shows the pending total of a month without approvals', async () => {
 
   await openReport();
 
-  expect(await screen.findByText('Bu oyda tasdiqlangan o‘rnatish yo‘q')).toBeVisible();
+  expect(await screen.findByText('Bu oyda natija yo‘q')).toBeVisible();
   expect(screen.getByText('Kutilmoqda: 1 ta · 77 000 so‘m')).toBeVisible();
 });
 
