@@ -64,7 +64,7 @@ function getStatus({ status, error }: MutationState): SentDecision['status'] {
 /** Decisions stay in the mutation cache, so a failure survives navigation and a new sign-in. */
 export function useDecisionRequests(callbacks: {
   onSaved(decision: Decision): void;
-  onFailed(error: Error): void;
+  onFailed(decision: Decision, error: Error): void;
 }): Decisions {
   const queryClient = useQueryClient();
   const mutationCache = queryClient.getMutationCache();
@@ -78,10 +78,10 @@ export function useDecisionRequests(callbacks: {
       queryClient.setQueryData(queryKey, installation);
       callbacks.onSaved(decision);
     },
-    onError: (error, { id }) => {
-      void queryClient.invalidateQueries({ queryKey: ['installation', id] });
+    onError: (error, decision) => {
+      void queryClient.invalidateQueries({ queryKey: ['installation', decision.id] });
       void queryClient.invalidateQueries({ queryKey: ['reviewQueue'] });
-      callbacks.onFailed(error);
+      callbacks.onFailed(decision, error);
     },
     onSettled: () => {
       void queryClient.invalidateQueries({ queryKey: ['queues'] });

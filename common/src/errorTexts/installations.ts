@@ -7,7 +7,7 @@ export const installationErrorTexts = {
     'Bronza 0 dan boshlanadi, har bir keyingi daraja chegarasi oldingisidan katta bo‘lsin.',
   import_too_many_rows: 'Faylda 200 000 tadan ortiq qator bor. Uni bir necha faylga bo‘ling.',
   import_workbook_too_large:
-    'Jadval juda katta: ochilganda 100 MB yoki 4 million katakdan oshadi. Ortiqcha ustun va varaqlarni o‘chiring yoki CSV qilib saqlang.',
+    'Jadval juda katta: ochilganda varag‘i 400 MB dan yoki matni 64 MB dan oshadi. Ortiqcha ustun va varaqlarni o‘chiring yoki CSV qilib saqlang.',
   import_unreadable_file:
     'Faylni o‘qib bo‘lmadi. Uni parolsiz XLSX yoki CSV (UTF-8) qilib qayta saqlang.',
   import_no_serials:

@@ -22,7 +22,7 @@ export type FactorySerialQuery = z.output<typeof factorySerialQuerySchema>;
 
 const importRowErrorSchema = z
   .object({
-    /** Null unless the workbook has several sheets with content. */
+    /** Null unless the workbook has several sheets. */
     sheetName: z.string().nullable(),
     rowNumber: z.int(),
     code: z.enum([

@@ -86,6 +86,7 @@ it.each([
   ['1.23E+15', 'rounded_serial'],
   ['1,23457E+15', 'rounded_serial'],
   ['PR80', 'invalid_serial'],
+  ['PR80A0002 PR80A0003', 'invalid_serial'],
   ['Jami 1200 ta', 'invalid_serial'],
   ['2027-01-15', 'invalid_serial'],
 ])('refuses the serial %s as %s', async (value, code) => {
@@ -112,6 +113,36 @@ it('reads a numeric XLSX cell of 15 digits', async () => {
   await importSerials(admin, await createWorkbook({ Yanvar: [[123456789012345]] }));
 
   expect(await listFactoryUnits(admin)).toEqual([['123456789012345', null]]);
+});
+
+it('keeps the leading zeros that an XLSX number format shows', async () => {
+  const cell = { value: 12345678, format: '0000000000' };
+
+  await importSerials(admin, await createWorkbook({ Yanvar: [[cell]] }));
+
+  expect(await listFactoryUnits(admin)).toEqual([['0012345678', null]]);
+});
+
+it('decodes XML entities in an XLSX cell', async () => {
+  await createProduct({ modelName: 'Eco & <Smart>' });
+
+  await importSerials(
+    admin,
+    await createWorkbook({ Yanvar: [[null, 'PR80A0001', 'Eco & <Smart>']] }),
+  );
+
+  expect(await listFactoryUnits(admin)).toEqual([['PR80A0001', 'Eco & <Smart>']]);
+});
+
+it('reads every row of an XLSX file that spans many chunks', async () => {
+  const rows = Array.from({ length: 5_000 }, (_, index) => [
+    `РR80А${1000 + index}`,
+    'Premium 80 L',
+  ]);
+
+  const { body } = await importSerials(admin, await createWorkbook({ Yanvar: rows }));
+
+  expect(body).toMatchObject({ importedCount: 5_000, duplicateCount: 0, rowErrors: [] });
 });
 
 it('refuses a numeric XLSX cell of 16 digits as rounded', async () => {

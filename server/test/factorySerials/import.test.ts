@@ -81,8 +81,8 @@ it('refuses a file above 20 MB', async () => {
   expect(describeError(response)).toBe('413 payload_too_large');
 });
 
-it('refuses a small workbook whose used range exceeds 4,000,000 cells', async () => {
-  const rows = [[...Array(16_000).fill(null), 'Izoh'], ...Array(300).fill(['PR80A0001'])];
+it('refuses a small workbook with a cell that inflates to 5 MB', async () => {
+  const rows = [['PR80A0001', 'x'.repeat(5 * 1024 * 1024)]];
 
   const response = await importSerials(admin, await createWorkbook({ Yanvar: rows }));
 

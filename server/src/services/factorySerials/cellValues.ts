@@ -11,6 +11,7 @@ const MODEL_HEADER_PATTERN = /^(model(i|s|name|nomi)?|модел[ьи]?(номи
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+E\+?|E\+)\d+$/;
 const DATE_PATTERN = /^(\d{4}-\d\d-\d\d|\d\d?-(\d\d|\p{L}{3})-\d{4})$/u;
+const TWO_SERIALS_PATTERN = /\S{8}\s+\S{8}/;
 const WORD_PATTERN = /(^|\s)\p{L}{4,}:?(\s|$)/u;
 
 function createHeaderKey(cell: string): string {
@@ -37,7 +38,7 @@ export function isRoundedNumber(cell: string): boolean {
 
 /** Also reads `'0012345678` and `="0012345678"`, which keep a number as text in a spreadsheet. */
 export function parseSerial(cell: string): string | null {
-  if (isLabel(cell)) return null;
+  if (isLabel(cell) || TWO_SERIALS_PATTERN.test(cell)) return null;
   const serial = normalizeSerial(cell.replace(/^'|^=?"(.*)"$/, '$1'));
   return SERIAL_PATTERN.test(serial) ? serial : null;
 }

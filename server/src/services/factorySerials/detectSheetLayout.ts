@@ -1,6 +1,6 @@
 import { ApiError } from '../../errors/ApiError.js';
 import { isLabel, isModelHeader, isSerialHeader, isSerialValue } from './cellValues.js';
-import { SAMPLE_ROW_COUNT, type ImportRow } from './importSheet.js';
+import type { ImportRow } from './importSheet.js';
 import type { ProductLookup } from './productLookup.js';
 
 export interface SheetLayout {
@@ -69,8 +69,10 @@ function findModelColumn(columns: Column[], products: ProductLookup): Column | u
 }
 
 /** Returns null if the sheet has no serial column. */
-export function detectSheetLayout(rows: ImportRow[], products: ProductLookup): SheetLayout | null {
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+export function detectSheetLayout(
+  sampleRows: ImportRow[],
+  products: ProductLookup,
+): SheetLayout | null {
   const headerRow = findHeaderRow(sampleRows);
   const columns = listColumns(sampleRows, headerRow);
   const serialColumn = findSerialColumn(columns, products);

@@ -9,7 +9,7 @@ import type { ImportSheet } from './importSheet.js';
 import { parseSerialList, type SerialList } from './parseSerialList.js';
 import { loadProductLookup } from './productLookup.js';
 import { readCsvSheet } from './readCsvSheet.js';
-import { readXlsxSheets } from './readXlsxSheets.js';
+import { readXlsxSheets } from './xlsx/readXlsxSheets.js';
 
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';

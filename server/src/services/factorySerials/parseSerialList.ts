@@ -1,8 +1,9 @@
+import { MAX_IMPORT_ROW_COUNT } from '../../config/limits.js';
 import { ApiError } from '../../errors/ApiError.js';
 import type { ImportRowError } from '../../schemas/factorySerials.js';
 import { isRoundedNumber, isSerialHeader, isSerialValue, parseSerial } from './cellValues.js';
 import { detectSheetLayout, type SheetLayout } from './detectSheetLayout.js';
-import { assertRowLimit, type ImportRow, type ImportSheet } from './importSheet.js';
+import { readSampleRows, type ImportRow, type ImportSheet } from './importSheet.js';
 import type { ProductLookup } from './productLookup.js';
 
 const MAX_ROW_ERROR_COUNT = 1_000;
@@ -57,7 +58,34 @@ function addRowError(list: SerialList, error: ImportRowError): void {
   }
 }
 
-export function parseSerialList(sheets: ImportSheet[], products: ProductLookup): SerialList {
+async function addSheet(
+  list: SerialList,
+  sheet: ImportSheet,
+  products: ProductLookup,
+): Promise<void> {
+  const sampleRows = await readSampleRows(sheet.rows);
+  const layout = detectSheetLayout(sampleRows, products);
+  if (!layout) {
+    if (sheet.name !== null && sampleRows.length > 0) list.skippedSheetNames.push(sheet.name);
+    return;
+  }
+  for (const rows of [sampleRows, sheet.rows]) {
+    for await (const row of rows) {
+      if (!isDataRow(row, layout)) continue;
+      list.rowCount += 1;
+      if (list.rowCount > MAX_IMPORT_ROW_COUNT) {
+        throw new ApiError('import_too_many_rows', `Row count exceeds ${MAX_IMPORT_ROW_COUNT}`);
+      }
+      const error = addRow(list, row, layout, products);
+      if (error) addRowError(list, { sheetName: sheet.name, rowNumber: row.rowNumber, ...error });
+    }
+  }
+}
+
+export async function parseSerialList(
+  sheets: ImportSheet[],
+  products: ProductLookup,
+): Promise<SerialList> {
   const list: SerialList = {
     productIdBySerial: new Map(),
     rowCount: 0,
@@ -65,20 +93,7 @@ export function parseSerialList(sheets: ImportSheet[], products: ProductLookup):
     rowErrors: [],
     skippedSheetNames: [],
   };
-  for (const { name: sheetName, rows } of sheets) {
-    const layout = detectSheetLayout(rows, products);
-    if (!layout) {
-      if (sheetName !== null) list.skippedSheetNames.push(sheetName);
-      continue;
-    }
-    const dataRows = rows.filter((row) => isDataRow(row, layout));
-    list.rowCount += dataRows.length;
-    assertRowLimit(list.rowCount);
-    for (const row of dataRows) {
-      const error = addRow(list, row, layout, products);
-      if (error) addRowError(list, { sheetName, rowNumber: row.rowNumber, ...error });
-    }
-  }
+  for (const sheet of sheets) await addSheet(list, sheet, products);
   if (list.rowCount === 0) throw new ApiError('import_no_serials', 'File contains no serials');
   return list;
 }

@@ -4,9 +4,9 @@ import { CsvError, parse, type Info } from 'csv-parse';
 import { ApiError } from '../../errors/ApiError.js';
 import { isSerialHeader, isSerialValue } from './cellValues.js';
 import {
-  assertRowLimit,
   hasContent,
-  SAMPLE_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  readSampleRows,
   type ImportRow,
   type ImportSheet,
 } from './importSheet.js';
@@ -15,7 +15,6 @@ import {
 const DELIMITERS = ['\t', ';', ',', '|'] as const;
 const CHUNK_BYTES = 16 * 1024;
 const MAX_RECORD_BYTES = 64 * 1024;
-const MAX_COLUMN_COUNT = 256;
 /** A spreadsheet saves its formatted empty rows too, up to this row. */
 const MAX_SPREADSHEET_ROW_NUMBER = 1_048_576;
 
@@ -27,10 +26,11 @@ async function* splitIntoChunks(content: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
-async function readRows(content: Buffer, delimiter: string, limit: number): Promise<ImportRow[]> {
-  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
-    splitIntoChunks(content),
-  ).pipe(
+function parseRecords(
+  content: Buffer,
+  delimiter: string,
+): AsyncIterable<{ record: string[]; info: Info }> {
+  return Readable.from(splitIntoChunks(content)).pipe(
     parse({
       delimiter,
       bom: true,
@@ -43,26 +43,35 @@ async function readRows(content: Buffer, delimiter: string, limit: number): Prom
       ignore_last_delimiters: MAX_COLUMN_COUNT,
     }),
   );
-  const rows: ImportRow[] = [];
-  for await (const { record, info } of records) {
-    const rowNumber = info.records + info.empty_lines;
-    const row = { rowNumber, cells: record.map((cell) => cell.trim()) };
-    if (hasContent(row)) rows.push(row);
-    if (rowNumber > MAX_SPREADSHEET_ROW_NUMBER) assertRowLimit(rowNumber);
-    assertRowLimit(rows.length - SAMPLE_ROW_COUNT);
-    if (rows.length === limit) break;
+}
+
+async function* streamRows(content: Buffer, delimiter: string): AsyncGenerator<ImportRow> {
+  try {
+    for await (const { record, info } of parseRecords(content, delimiter)) {
+      const rowNumber = info.records + info.empty_lines;
+      if (rowNumber > MAX_SPREADSHEET_ROW_NUMBER) {
+        throw new ApiError(
+          'import_too_many_rows',
+          `Row count including empty rows exceeds ${MAX_SPREADSHEET_ROW_NUMBER}`,
+        );
+      }
+      const row = { rowNumber, cells: record.map((cell) => cell.trim()) };
+      if (hasContent(row)) yield row;
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new ApiError('import_unreadable_file', `File is not valid CSV: ${error.message}`);
   }
-  return rows;
 }
 
 async function countRecognizedCells(content: Buffer, delimiter: string): Promise<number> {
   try {
-    const rows = await readRows(content, delimiter, SAMPLE_ROW_COUNT);
+    const rows = await readSampleRows(streamRows(content, delimiter));
     const cells = rows.flatMap((row) => row.cells);
     return cells.filter((cell) => isSerialHeader(cell) || isSerialValue(cell)).length;
   } catch (error) {
     // Quotes can be unbalanced under a delimiter that the file does not use.
-    if (error instanceof CsvError) return 0;
+    if (error instanceof ApiError && error.code === 'import_unreadable_file') return 0;
     throw error;
   }
 }
@@ -78,10 +87,5 @@ async function detectDelimiter(content: Buffer): Promise<string> {
 }
 
 export async function readCsvSheet(content: Buffer): Promise<ImportSheet> {
-  try {
-    return { name: null, rows: await readRows(content, await detectDelimiter(content), Infinity) };
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new ApiError('import_unreadable_file', `File is not valid CSV: ${error.message}`);
-  }
+  return { name: null, rows: streamRows(content, await detectDelimiter(content)) };
 }
