@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { CsvError, parse, type Info } from 'csv-parse';
+import { CsvError, parse } from 'csv-parse';
 import { ApiError } from '../../errors/ApiError.js';
 import { isSerialHeader, isSerialValue } from './cellValues.js';
 import {
@@ -26,19 +26,14 @@ async function* splitIntoChunks(content: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
-function parseRecords(
-  content: Buffer,
-  delimiter: string,
-): AsyncIterable<{ record: string[]; info: Info }> {
+function parseRecords(content: Buffer, delimiter: string): AsyncIterable<string[]> {
   return Readable.from(splitIntoChunks(content)).pipe(
     parse({
       delimiter,
       bom: true,
-      info: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
-      skip_empty_lines: true,
       max_record_size: MAX_RECORD_BYTES,
       ignore_last_delimiters: MAX_COLUMN_COUNT,
     }),
@@ -46,9 +41,10 @@ function parseRecords(
 }
 
 async function* streamRows(content: Buffer, delimiter: string): AsyncGenerator<ImportRow> {
+  let rowNumber = 0;
   try {
-    for await (const { record, info } of parseRecords(content, delimiter)) {
-      const rowNumber = info.records + info.empty_lines;
+    for await (const record of parseRecords(content, delimiter)) {
+      rowNumber += 1;
       if (rowNumber > MAX_SPREADSHEET_ROW_NUMBER) {
         throw new ApiError(
           'import_too_many_rows',
