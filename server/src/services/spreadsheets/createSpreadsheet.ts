@@ -1,6 +1,6 @@
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import type { Download } from '../../schemas/responses.js';
 import { shiftToTashkent } from '../../time/tashkent.js';
+import { writeWorkbook, type CellValue } from './writeWorkbook.js';
 
 const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -8,16 +8,12 @@ export interface SpreadsheetColumn<Row> {
   header: string;
   /** In characters. */
   width: number;
-  getValue(row: Row): string | number | Date | null;
+  getValue(row: Row): CellValue;
 }
 
-/** A string is always a text cell, so it is never evaluated as a formula or rounded as a number. */
-function createCell(value: string | number | Date | null): Cell {
-  if (value === null) return null;
-  if (typeof value === 'string') return { value, type: String, format: '@' };
-  if (typeof value === 'number') return { value, type: Number, format: '#,##0' };
-  // Spreadsheet dates have no zone, and the library writes the UTC fields.
-  return { value: shiftToTashkent(value), type: Date, format: 'dd.mm.yyyy hh:mm' };
+/** Spreadsheet dates have no zone, and the library writes the UTC fields. */
+function localizeValue(value: CellValue): CellValue {
+  return value instanceof Date ? shiftToTashkent(value) : value;
 }
 
 /** `fileName` includes the `.xlsx` extension. */
@@ -26,11 +22,9 @@ export async function createSpreadsheet<Row>(
   columns: SpreadsheetColumn<Row>[],
   rows: Row[],
 ): Promise<Download> {
-  const headerCells = columns.map(({ header }): Cell => ({ value: header, fontWeight: 'bold' }));
-  const rowCells = rows.map((row) => columns.map((column) => createCell(column.getValue(row))));
-  const content = await writeExcelFile([headerCells, ...rowCells], {
-    columns: columns.map(({ width }) => ({ width })),
-    stickyRowsCount: 1,
-  }).toBuffer();
+  const content = await writeWorkbook({
+    columns: columns.map(({ header, width }) => ({ header, width })),
+    rows: rows.map((row) => columns.map((column) => localizeValue(column.getValue(row)))),
+  });
   return { content, contentType: XLSX_MEDIA_TYPE, fileName };
 }
