@@ -119,3 +119,20 @@ test('an administrator edits a news item and unpublishes it', async ({ admin, co
   await expect(consolePage.getByRole('row', { name: title })).toContainText('Qoralama');
   expect(await admin.api.get(`/admin/news/${id}`)).toMatchObject({ bodyMd: 'Yangi matn' });
 });
+
+test('the editor saves a draft with an image in its body', async ({ admin, consolePage }) => {
+  const title = generateDigits(8);
+  await consolePage.goto(`/news?search=${title}`);
+  await clickButton(consolePage, 'Yangilik qo‘shish');
+  const editor = consolePage.getByRole('dialog');
+  await editor.getByLabel('Sarlavha').fill(title);
+  await editor.locator('input[type=file]').last().setInputFiles(SAMPLE_IMAGE_PATH);
+  await editor.getByRole('article').locator('img').waitFor();
+
+  await clickButton(editor, 'Qoralama sifatida saqlash');
+  await editor.waitFor({ state: 'hidden' });
+
+  expect(await admin.api.get(`/admin/news?search=${title}`)).toMatchObject({
+    items: [{ state: 'draft' }],
+  });
+});

@@ -144,3 +144,13 @@ it('removes a cached item once it is unpublished', async () => {
 
   expect(await screen.findByText('Bu yangilik olib tashlangan')).toBeVisible();
 });
+
+it('offers a retry offline for an item that was never opened', async () => {
+  await openFeed();
+  await screen.findByText('Yangi model');
+  await setAirplaneMode(true);
+
+  await pressButton(/Yangi model/);
+
+  expect(await screen.findByRole('button', { name: 'Qayta urinish' })).toBeVisible();
+});
