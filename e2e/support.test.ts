@@ -48,12 +48,14 @@ test('a reply with an image reaches the app as unread', async ({ admin, appPage,
 
 test('messages written while disconnected arrive once and in order', async ({ appPage }) => {
   const installer = await createPendingInstaller();
+  // Offline mode does not close an open WebSocket, so the socket has a switch of its own.
   let isReachable = false;
   await appPage.routeWebSocket(/socket\.io/, (route) =>
     isReachable ? route.connectToServer() : route.close(),
   );
   await openApp(appPage, installer);
   await clickButton(appPage, 'Yordam');
+  await appPage.context().setOffline(true);
   await appPage.getByText('Qayta ulanmoqda…').waitFor();
   await clickButton(appPage, 'Surat qo‘shish');
   await clickButton(appPage, 'Suratga olish');
@@ -61,8 +63,9 @@ test('messages written while disconnected arrive once and in order', async ({ ap
   for (const text of ['Bir', 'Ikki', 'Uch']) await sendMessage(appPage, text);
 
   isReachable = true;
+  await appPage.context().setOffline(false);
 
-  await expect(appPage.getByLabel(/^Yuborildi/)).toHaveCount(3, { timeout: 45_000 });
+  await expect(appPage.getByLabel(/^Yuborildi/)).toHaveCount(3);
   const { items } = await installer.api.get('/chat/messages');
   expect(items.map(({ text }) => text)).toEqual(['Uch', 'Ikki', 'Bir']);
 });

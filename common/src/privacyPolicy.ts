@@ -28,7 +28,7 @@ export const privacyPolicy = {
       title: 'Kimlar ko‘radi',
       items: [
         'Dastur administratorlari hisobingiz, o‘rnatishlaringiz, hamyoningiz va yozishmalaringizni ko‘radi.',
-        'Boshqa ustalar reytingda ismingiz, hududingiz, darajangiz va tasdiqlangan o‘rnatishlaringiz sonini ko‘rishi mumkin.',
+        'Boshqa ustalar respublika va hudud reytingida ismingiz va tasdiqlangan o‘rnatishlaringiz sonini ko‘radi.',
         'Bank pul o‘tkazish uchun karta ma’lumotlarini, aloqa operatori SMS yetkazish uchun telefon raqamingizni oladi.',
         'Xaritani Mapbox ko‘rsatadi, xatolik hisobotlarini Firebase Crashlytics qabul qiladi. Ular IP manzil va telefon modeli kabi texnik ma’lumotlarni oladi, ismingiz va raqamingizni olmaydi.',
         'Yopiq ilovaga bildirishnomalarni Google yoki Apple yetkazadi.',

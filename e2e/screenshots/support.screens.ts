@@ -11,10 +11,6 @@ async function openChat(appPage) {
   await clickButton(appPage, /^Yordam/);
 }
 
-function refuseSockets(page) {
-  return page.routeWebSocket(/socket\.io/, (route) => route.close());
-}
-
 async function createRichInstaller(admin) {
   const installer = await createInstaller(admin, { fullName: LONG_NAME });
   await admin.api.post(`/admin/users/${installer.id}/adjustments`, {
@@ -42,7 +38,7 @@ test('More, the profile and the chat', async ({ appPage }) => {
 });
 
 test('the chat without a socket', async ({ appPage }) => {
-  await refuseSockets(appPage);
+  await appPage.routeWebSocket(/socket\.io/, (route) => route.close());
   await openDemoApp(appPage);
   await captureQueryStates(appPage, 'chat-reconnecting', /chat\/messages/, () => openChat(appPage));
 });
@@ -112,7 +108,10 @@ test('an earlier account and a failed reply', async ({ admin, consolePage }) => 
   await admin.api.post(`/admin/users/${id}/block`, { reason: 'Soxta surat' });
   await api.delete('/me');
   const installer = await signInInstaller(phone, { fullName: LONG_NAME, regionId });
-  await refuseSockets(consolePage);
+  await consolePage.routeWebSocket(/socket\.io/, (route) => {
+    route.connectToServer();
+    route.onMessage(() => route.close());
+  });
   await consolePage.goto(`/installers/${installer.id}`);
   await consolePage.getByText('Avvalgi hisobni ochish').waitFor();
   await captureConsole(consolePage, 'installer-previous-account');

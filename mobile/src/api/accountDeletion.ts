@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useDependencies } from '../services/dependencies';
 import { useAccount } from '../store/accountContext';
+import { useCompletionDrafts } from '../store/completions/CompletionDraftsProvider';
 import { eraseUnsentData } from '../store/eraseUnsentData';
 import { useSessionStore } from '../store/SessionProvider';
 import { deleteAccount, getDeletionPreview } from './generated/sdk.gen';
@@ -21,6 +22,7 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 export function useDeleteAccount(onDeleted: () => void): UseMutationResult<unknown, Error, void> {
   const { photoStorage, crashReporter } = useDependencies();
   const account = useAccount();
+  const completionDrafts = useCompletionDrafts();
   const sessionStore = useSessionStore();
   return useMutation({
     mutationKey: DELETE_ACCOUNT_MUTATION_KEY,
@@ -28,6 +30,7 @@ export function useDeleteAccount(onDeleted: () => void): UseMutationResult<unkno
     async onSuccess() {
       sessionStore.signOut();
       await eraseUnsentData(account, photoStorage).catch(crashReporter.reportError);
+      await completionDrafts.retainDrafts([]);
       onDeleted();
     },
   });

@@ -5,6 +5,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { CHAT_MESSAGES_QUERY_KEY, CHAT_THREAD_QUERY_KEY } from './chatCache';
 import { getChatThread, listChatMessages, markChatRead } from './generated/sdk.gen';
 import type { ChatMessage } from './generated/types.gen';
+import { NOTIFICATIONS_QUERY_KEY } from './notifications';
 import { usePagedQuery, useScreenQuery, type PagedQuery } from './screenQueries';
 
 /** `data` is newest first. */
@@ -34,7 +35,7 @@ export function useReadReceipt(messageId: string | undefined): void {
     mutationFn: (id: string) => markChatRead({ body: { messageId: id } }),
     onSuccess() {
       void queryClient.invalidateQueries({ queryKey: CHAT_THREAD_QUERY_KEY });
-      void queryClient.invalidateQueries({ queryKey: ['notifications'] });
+      void queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY });
     },
   });
 

@@ -2,6 +2,7 @@ import { flattenPages, type Page } from '@mohir-usta/common/pagination';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { AppSocket } from '../services/socket/openSocket';
 import type { ChatHistory, ChatMessage, ChatThread } from './generated/types.gen';
+import { refreshQueries } from './refreshQueries';
 
 export const CHAT_MESSAGES_QUERY_KEY = ['chatMessages'];
 export const CHAT_THREAD_QUERY_KEY = ['chatThread'];
@@ -61,8 +62,6 @@ export function subscribeToChatEvents(socket: AppSocket, queryClient: QueryClien
   });
   socket.on('chat:message', (message) => {
     cacheChatMessage(queryClient, message);
-    if (message.authorRole === 'admin') {
-      void queryClient.invalidateQueries({ queryKey: CHAT_THREAD_QUERY_KEY });
-    }
+    if (message.authorRole === 'admin') void refreshQueries(queryClient, CHAT_THREAD_QUERY_KEY);
   });
 }

@@ -34,7 +34,7 @@ export const support = {
     send: 'Yuborish',
     tooLong: 'Xabar {{maxLength}} belgidan oshmasin.',
   },
-  installer: { label: 'Usta haqida', open: 'Usta sahifasini ochish' },
+  installer: { label: 'Usta haqida', balance: 'Balans', open: 'Usta sahifasini ochish' },
   openThread: 'Yozishmani ochish',
   previousAccounts: {
     title: 'Bu raqamning avvalgi hisobi o‘chirilgan',

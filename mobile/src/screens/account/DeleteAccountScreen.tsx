@@ -27,7 +27,7 @@ function DeletionEffects({ preview }: { preview: DeletionPreview }): ReactNode {
           tone="pending"
           icon="hourglass-top"
           title={t('account.deletion.blockedTitle')}
-          text={blockers.map((blocker) => t(`account.deletion.blockers.${blocker}`)).join('\n')}
+          text={blockers.map((blocker) => t(`account.deletion.blockers.${blocker}`)).join('\n\n')}
         />
       ) : (
         <Notice tone="danger" text={t('account.deletion.warning')} />

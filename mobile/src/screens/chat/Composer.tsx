@@ -3,7 +3,7 @@ import { colors } from '@mohir-usta/common/colors';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@mohir-usta/common/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Photo } from '../../components/photos/Photo';
 import { PhotoSourceSheet } from '../../components/photos/PhotoSourceSheet';
@@ -24,6 +24,7 @@ export function Composer({ serial, onEnqueued }: ComposerProps): ReactNode {
   const { photoStorage } = useDependencies();
   const { draft, updateDraft, enqueueDraft } = useChatDraft(serial);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const oneLineHeight = MIN_TOUCH_SIZE * useWindowDimensions().fontScale;
   const { text, photoName } = draft;
   const isEmpty = text.trim() === '' && photoName === null;
   const isTooLong = text.trim().length > MAX_CHAT_MESSAGE_LENGTH;
@@ -70,7 +71,7 @@ export function Composer({ serial, onEnqueued }: ComposerProps): ReactNode {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}
           onChangeText={(changedText) => updateDraft({ text: changedText })}
-          style={styles.input}
+          style={[styles.input, text === '' && { height: oneLineHeight }]}
         />
         <IconButton
           variant="accent"

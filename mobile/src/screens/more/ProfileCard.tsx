@@ -8,16 +8,18 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { layout, spacing } from '../../constants/layout';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCurrentUser } from '../../store/accountContext';
 
 export function ProfileCard(): ReactNode {
   const navigation = useAppNavigation();
   const { fullName, phone, statusLevel } = useCurrentUser();
+  const isCompact = useIsCompactWidth();
   return (
     <Touchable onPress={() => navigation.navigate('Profile')}>
       <HeroCard style={layout.row}>
-        <Avatar fullName={fullName} size={56} fill="accent" />
+        {!isCompact && <Avatar fullName={fullName} size={56} fill="accent" />}
         <View style={styles.texts}>
           <Text variant="heading" color="onPrimary">
             {fullName}

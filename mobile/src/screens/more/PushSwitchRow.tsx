@@ -32,7 +32,7 @@ export function PushSwitchRow(): ReactNode {
           aria-label={t('more.push.title')}
           value={isPending ? variables.pushEnabled : user.pushEnabled}
           disabled={isPending}
-          trackColor={{ false: colors.inputBorder, true: colors.accent }}
+          trackColor={{ false: colors.inputBorder, true: colors.success }}
           thumbColor={colors.card}
           onValueChange={savePushEnabled}
         />

@@ -1,8 +1,9 @@
-import { formatNumber } from '@mohir-usta/common/amounts';
+import { formatNumber, formatUzs } from '@mohir-usta/common/amounts';
 import { formatDate } from '@mohir-usta/common/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InstallerDetail } from '@/api/generated/types.gen';
+import { useWallet } from '@/api/wallets';
 import { DetailList } from '@/components/DetailList';
 import { Notice } from '@/components/Notice';
 import { StatusBadge } from '@/components/StatusBadge';
@@ -13,6 +14,7 @@ const COUNT_FIELDS = ['confirmedCount', 'pendingCount', 'rejectedCount'] as cons
 export function InstallerSummary({ installer }: { installer: InstallerDetail }): ReactNode {
   const { t } = useTranslation();
   const { id, accountState, stateReason, statusLevel, createdAt } = installer;
+  const { data: wallet } = useWallet(id);
   return (
     <section
       aria-label={t('support.installer.label')}
@@ -33,6 +35,10 @@ export function InstallerSummary({ installer }: { installer: InstallerDetail }):
             label: t(`installers.${field}`),
             value: formatNumber(installer[field]),
           })),
+          {
+            label: t('support.installer.balance'),
+            value: wallet ? formatUzs(wallet.availableUzs) : null,
+          },
         ]}
       />
       <p className="text-sm text-text-secondary">
