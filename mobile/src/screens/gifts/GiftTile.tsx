@@ -52,7 +52,7 @@ export function GiftTile({ gift, availableUzs }: GiftTileProps): ReactNode {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, margin: TILE_MARGIN },
   card: { flexGrow: 1, padding: 6 },
-  photo: { width: '100%', aspectRatio: 1.25 },
+  photo: { width: '100%', aspectRatio: 1 },
   soldOutPhoto: { opacity: 0.5 },
   stock: { position: 'absolute', top: 10, left: 10, right: 10 },
   texts: { gap: spacing.xs, padding: spacing.xs, paddingTop: spacing.sm },

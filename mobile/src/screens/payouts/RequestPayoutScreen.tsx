@@ -37,6 +37,7 @@ function PayoutForm({ store }: { store: UnconfirmedRequestStore<PayoutInput> }):
   const isOnline = useIsOnline();
   const walletQuery = useWallet();
   const cardsQuery = useCards();
+  const isLoaded = walletQuery.data !== undefined && cardsQuery.data !== undefined;
   const request = useRequestPayout(store);
   const unconfirmedPayout = useStore(store).body;
   const form = useForm<PayoutValues>({
@@ -67,7 +68,7 @@ function PayoutForm({ store }: { store: UnconfirmedRequestStore<PayoutInput> }):
       title={t('payouts.title')}
       query={walletQuery}
       footer={
-        walletQuery.data && (
+        (isLoaded || !isOnline) && (
           <SpendButton
             label={t('payouts.continue')}
             disabledReason={isOnline ? undefined : t('payouts.offline')}

@@ -26,7 +26,7 @@ function CardCell({ payout: { card, sharedCardAccounts } }: { payout: AdminPayou
   const { t } = useTranslation();
   if (!card) return '—';
   return (
-    <span className="flex flex-wrap items-center gap-x-3 gap-y-1">
+    <span className="flex min-w-34 flex-wrap items-center gap-x-3 gap-y-1">
       <RecordSummary
         title={`${t(`cardBrand.${card.brand}`)} ${card.maskedPan}`}
         caption={<span className="line-clamp-1 max-w-44 wrap-anywhere">{card.holderName}</span>}

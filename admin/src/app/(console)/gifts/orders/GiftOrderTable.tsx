@@ -61,7 +61,7 @@ export function GiftOrderTable({ filters, toolbar }: GiftOrderTableProps): React
             <RecordSummary
               title={giftName}
 
-              leading={<Thumbnail fileUrl={imageUrl} className="size-12" />}
+              leading={<Thumbnail fileUrl={imageUrl} className="size-12 max-xl:hidden" />}
             />
           ),
         },
