@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { createAdmin } from '../support/factories/users.js';
+import { createCard } from '../support/factories/spending.js';
+import { createAdmin, createInstaller } from '../support/factories/users.js';
 import { server } from '../support/testServer.js';
 
 /** Moves the clock and returns an administrator whose session is valid at `time`. */
@@ -8,22 +8,9 @@ export function createAdminAt(time) {
   return createAdmin();
 }
 
-export function adjustBalance(admin, installer, amountUzs) {
-  return admin.api
-    .post(`/admin/users/${installer.id}/adjustments`)
-    .send({ clientId: randomUUID(), amountUzs, reason: 'Tuzatish' })
-    .expect(201);
-}
-
-export async function createPayout(installer, amountUzs) {
-  const { body: card } = await installer.api
-    .post('/cards')
-    .send({ pan: '8600123456789012', holderName: 'AZIZ KARIMOV' });
-  const response = await installer.api
-    .post('/payouts')
-    .send({ clientId: randomUUID(), cardId: card.id, amountUzs })
-    .expect(201);
-  return response.body;
+export async function createInstallerWithCard(overrides) {
+  const installer = await createInstaller(overrides);
+  return { ...installer, card: await createCard(installer) };
 }
 
 /** Sends a decision such as `payouts/ID/reject`, which must succeed. */

@@ -1,31 +1,23 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createChatMessage } from '../support/factories/chat.js';
 import { createInstallation } from '../support/factories/installations.js';
-import { SAMPLE_PHOTO } from '../support/factories/photos.js';
 import {
   createDoneRequest,
   createOpenRequest,
   createTakenRequest,
 } from '../support/factories/serviceRequests.js';
+import {
+  adjustBalance,
+  createGift,
+  createGiftOrder,
+  createPayout,
+} from '../support/factories/spending.js';
 import { createAdmin, createInstaller } from '../support/factories/users.js';
 import { getBody } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { adjustBalance, createPayout, sendDecision } from './ledgerActions.js';
+import { createInstallerWithCard, sendDecision } from './ledgerActions.js';
 
 setUpTestServer();
-
-async function createGiftOrder(admin, installer) {
-  const { body: image } = await admin.api
-    .post('/admin/files')
-    .attach('file', SAMPLE_PHOTO, 'a.jpg');
-  const { body: gift } = await admin.api
-    .post('/admin/gifts')
-    .send({ name: 'Kepka', imageUrl: image.url, costUzs: 20_000, stock: 1 });
-  await installer.api
-    .post('/gift-orders')
-    .send({ clientId: randomUUID(), giftId: gift.id, costUzs: 20_000 });
-}
 
 async function listNonEmptyQueues(admin) {
   const queues = await getBody(admin, '/admin/queues');
@@ -36,7 +28,11 @@ it.each([
   ['a submission', 'installations', (_admin, installer) => createInstallation(installer)],
   ['a registration', 'installers', () => createInstaller({ accountState: 'pending' })],
   ['a payout request', 'payouts', (_admin, installer) => createPayout(installer, 50_000)],
-  ['a gift order', 'giftOrders', createGiftOrder],
+  [
+    'a gift order',
+    'giftOrders',
+    async (admin, installer) => createGiftOrder(installer, await createGift(admin)),
+  ],
   ['an open request', 'serviceRequests', (admin) => createOpenRequest(admin)],
   [
     'an undecided fee',
@@ -45,8 +41,8 @@ it.each([
   ],
   ['a question', 'chatThreads', (_admin, installer) => createChatMessage(installer, installer)],
 ])('counts %s in %s', async (_description, expectedQueue, createItem) => {
-  const [admin, installer] = [await createAdmin(), await createInstaller()];
-  await adjustBalance(admin, installer, 100_000);
+  const [admin, installer] = [await createAdmin(), await createInstallerWithCard()];
+  await adjustBalance(admin, installer, 200_000);
 
   await createItem(admin, installer);
 
@@ -54,7 +50,7 @@ it.each([
 });
 
 it('does not count work that needs no administrator', async () => {
-  const [admin, installer] = [await createAdmin(), await createInstaller()];
+  const [admin, installer] = [await createAdmin(), await createInstallerWithCard()];
   await sendDecision(admin, `installations/${(await createInstallation(installer)).id}/approve`);
   await sendDecision(admin, `payouts/${(await createPayout(installer, 50_000)).id}/mark-paid`);
   await createTakenRequest(admin, installer);

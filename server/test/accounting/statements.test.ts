@@ -1,14 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addWalletTx, settleWalletTx } from '../../src/services/wallet/ledger.js';
 import {
   createApprovedInstallation,
   createInstallation,
 } from '../support/factories/installations.js';
+import {
+  adjustBalance,
+  createGift,
+  createGiftOrder,
+  createPayout,
+} from '../support/factories/spending.js';
 import { createAdmin, createInstaller } from '../support/factories/users.js';
 import { describeError, getBody } from '../support/requests.js';
-import { server, setUpTestServer } from '../support/testServer.js';
-import { adjustBalance, createAdminAt, createPayout, sendDecision } from './ledgerActions.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { createAdminAt, createInstallerWithCard, sendDecision } from './ledgerActions.js';
 
 setUpTestServer();
 
@@ -19,7 +23,7 @@ let installer;
 
 beforeEach(async () => {
   admin = await createAdmin();
-  installer = await createInstaller();
+  installer = await createInstallerWithCard();
 });
 
 async function listStatements(month, filters = {}) {
@@ -27,13 +31,13 @@ async function listStatements(month, filters = {}) {
 }
 
 it('splits credits and debits by kind', async () => {
-  const gift = { userId: installer.id, type: 'gift', amountUzs: -20_000, refId: randomUUID() };
+  const gift = await createGift(admin, { costUzs: 20_000 });
   await createApprovedInstallation(installer, admin);
   await adjustBalance(admin, installer, 7_000);
   await adjustBalance(admin, installer, -3_000);
   await createPayout(installer, 60_000);
-  await addWalletTx(server.context, { ...gift, title: 'Kepka' });
-  await settleWalletTx(server.context, gift.refId, 'cancelled');
+  const order = await createGiftOrder(installer, gift);
+  await sendDecision(admin, `gift-orders/${order.id}/cancel`);
 
   expect(await listStatements('2027-01')).toMatchObject([
     {
