@@ -78,6 +78,14 @@ it.each([
   expect(items).toContainEqual(expect.objectContaining({ type, refId: request.id }));
 });
 
+it("replaces the region's notification when the fee changes", async () => {
+  await editRequest(await createOpenRequest(admin), { feeUzs: 200_000 });
+
+  const { items } = await getBody(installer, '/notifications');
+
+  expect(items).toMatchObject([{ body: expect.stringMatching(/200\s000/) }]);
+});
+
 it('keeps a history with actors and reasons', async () => {
   const request = await createTakenRequest(admin, installer);
   await releaseRequest(installer, request);

@@ -1,6 +1,7 @@
 export const service = {
   openTab: 'Ochiq',
   assignedTab: 'Buyurtmalarim',
+  assignedTabCompact: 'Ishlarim',
   request: 'Buyurtma',
   problem: 'Muammo',
   fee: 'Xizmat haqi',
@@ -37,7 +38,7 @@ export const service = {
     doneText: 'Mijozga qo‘ng‘iroq qilib, vaqtni kelishing.',
     failed: 'Qabul qilib bo‘lmadi',
     showAssigned: 'Buyurtmalarimni ko‘rish',
-    offline: 'Buyurtma qabul qilish uchun internet kerak.',
+    offline: 'Qabul qilish uchun internet kerak.',
   },
   route: {
     action: 'Yo‘nalish',

@@ -96,6 +96,17 @@ describe('live updates', () => {
     expect(await screen.findByRole('tab', { name: 'Servis' })).toBeVisible();
   });
 
+  it('shows no banner for a chat reply while the chat is open', async () => {
+    const chatReply = { type: 'chat_reply', refId: null };
+    await renderSignedInApp();
+    await emitNotification(chatReply);
+    await pressButton(/Xabar matni/);
+
+    await act(async () => device.pushGateway.send('UZ-NG', createNotification(chatReply)));
+
+    expect(screen.queryByText('Xabar matni')).toBeNull();
+  });
+
   it("opens the Open list from a new request's banner", async () => {
     await renderSignedInApp();
     await pressTab('Servis');

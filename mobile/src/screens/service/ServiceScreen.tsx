@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { GUTTER, spacing } from '../../constants/layout';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useCurrentUser } from '../../store/accountContext';
 import { AssignedRequestList } from './AssignedRequestList';
 import { OpenRequestList } from './OpenRequestList';
@@ -21,6 +22,9 @@ export function ServiceScreen(): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { regionName } = useCurrentUser();
+  const assignedLabel = t(
+    useIsCompactWidth() ? 'service.assignedTabCompact' : 'service.assignedTab',
+  );
   const position = useDevicePosition();
   const [listName, setListName] = useState<'open' | 'assigned'>('open');
   const queries = { open: useOpenRequests(), assigned: useAssignedRequests() };
@@ -41,7 +45,7 @@ export function ServiceScreen(): ReactNode {
         <SegmentedTabs<typeof listName>
           options={[
             { value: 'open', label: appendCount(t('service.openTab'), counts?.openCount) },
-            { value: 'assigned', label: appendCount(t('service.assignedTab'), counts?.takenCount) },
+            { value: 'assigned', label: appendCount(assignedLabel, counts?.takenCount) },
           ]}
           selectedValue={listName}
           onSelect={setListName}

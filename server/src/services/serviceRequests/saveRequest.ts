@@ -95,10 +95,11 @@ export function updateRequest(
       ...changes,
     });
     await recordRequestEvent(context, request, { type: 'updated', actorId });
-    const hasNewRegion = changedFields.includes('regionId');
-    if (hasNewRegion) await deleteOpenNotification(request);
+    const isNotificationOutdated =
+      changedFields.includes('regionId') || changedFields.includes('feeUzs');
+    if (isNotificationOutdated) await deleteOpenNotification(request);
     await request.update(input);
-    if (hasNewRegion) await createOpenNotification(context, request);
+    if (isNotificationOutdated) await createOpenNotification(context, request);
     if (takenBy)
       await createNotification(context, takenBy, {
         type: 'service_request_updated',

@@ -31,17 +31,19 @@ function listColumns(t: TFunction): Column<AdminServiceRequest>[] {
         <RecordSummary
           title={t('serviceRequestTitle', { number })}
           href={`/service-requests/${id}`}
-          caption={<span className="line-clamp-1 max-w-56 wrap-anywhere">{problem}</span>}
+          caption={<span className="line-clamp-1 max-w-56 min-w-36 wrap-anywhere">{problem}</span>}
         />
       ),
     },
     {
       header: t('service.customer'),
       renderCell: ({ customerName, customerPhone }) => (
-        <RecordSummary
-          title={customerName}
-          caption={<span className="whitespace-nowrap">{formatPhone(customerPhone)}</span>}
-        />
+        <div className="max-w-44">
+          <RecordSummary
+            title={customerName}
+            caption={<span className="whitespace-nowrap">{formatPhone(customerPhone)}</span>}
+          />
+        </div>
       ),
     },
     {
