@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FEE_PAYERS, FEE_STATES } from '../models/ServiceRequest.js';
-import { fileSchema, latFieldSchema, lngFieldSchema, noteSchema } from './fields.js';
+import { fileSchema, latFieldSchema, lngFieldSchema, noteSchema, searchSchema } from './fields.js';
 import { pageQuerySchema } from './pagination.js';
 
 export const feePayerSchema = z.enum(FEE_PAYERS).meta({ id: 'FeePayer' });
@@ -70,10 +70,9 @@ export const assignedRequestQuerySchema = pageQuerySchema.extend({
 export type AssignedRequestQuery = z.output<typeof assignedRequestQuerySchema>;
 
 export const openRequestQuerySchema = assignedRequestQuerySchema.extend({
-  region: z
-    .string()
-    .optional()
-    .meta({ description: "Ignored: the list is always that of the caller's region" }),
+  region: searchSchema.meta({
+    description: "Ignored: the list is always that of the caller's region",
+  }),
   cursor: z
     .string()
     .regex(/^-?\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, 'must be a nextCursor value')

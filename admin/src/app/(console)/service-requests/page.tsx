@@ -31,7 +31,9 @@ function listColumns(t: TFunction): Column<AdminServiceRequest>[] {
         <RecordSummary
           title={t('serviceRequestTitle', { number })}
           href={`/service-requests/${id}`}
-          caption={<span className="line-clamp-1 max-w-56 min-w-36 wrap-anywhere">{problem}</span>}
+          caption={
+            <span className="line-clamp-2 max-w-56 wrap-anywhere xl:line-clamp-1">{problem}</span>
+          }
         />
       ),
     },
