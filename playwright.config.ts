@@ -13,6 +13,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.test.ts' },
     { name: 'screenshots', testMatch: '*.screens.ts' },
+    { name: 'bench', testMatch: '*.bench.ts' },
   ],
   workers: 2,
   timeout: 90_000,
