@@ -1,18 +1,20 @@
-import { QueryTypes, UniqueConstraintError } from 'sequelize';
+import { UniqueConstraintError } from 'sequelize';
 import { sequelize } from './sequelize.js';
 
 /** Values for the `$name` placeholders of a statement. `undefined` binds NULL. */
 export type BindParameters = Record<string, unknown>;
 
 /** Runs a statement that returns rows. Joins and aggregates use this; writes use the models. */
-export function selectRows<Row extends object>(
+export async function selectRows<Row extends object>(
   sql: string,
   parameters: BindParameters = {},
 ): Promise<Row[]> {
   const bind = Object.fromEntries(
     Object.entries(parameters).map(([name, value]) => [name, value ?? null]),
   );
-  return sequelize.query<Row>(sql, { bind, type: QueryTypes.SELECT });
+  // With `type: QueryTypes.SELECT`, Sequelize would copy every row.
+  const [rows] = await sequelize.query(sql, { bind });
+  return rows as Row[];
 }
 
 export async function selectOptionalRow<Row extends object>(
