@@ -34,6 +34,12 @@ const config: ExpoConfig = {
     googleServicesFile: androidFirebaseFile,
     // AsyncStorage holds the session token.
     allowBackup: false,
+    // The template and libraries declare these. The camera needs WRITE_EXTERNAL_STORAGE on Android 9.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -57,7 +63,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission: CAMERA_PERMISSION_TEXT,
-        photosPermission: 'Galereya o‘rnatish suratlarini biriktirish uchun kerak.',
+        photosPermission:
+          'Galereya o‘rnatish, buyurtma yoki xabarga surat biriktirish uchun kerak.',
         microphonePermission: false,
       },
     ],
@@ -68,6 +75,8 @@ const config: ExpoConfig = {
           'Joylashuv mijozgacha masofani ko‘rsatish va o‘rnatish joyini belgilash uchun kerak.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // The library links CoreMotion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: 'Ilova harakat va jismoniy faollik ma’lumotlaridan foydalanmaydi.',
       },
     ],
     [

@@ -36,19 +36,31 @@ it("declares each navigation app's scheme for Android", () => {
   );
 });
 
-it.each([
-  'NSCameraUsageDescription',
-  'NSPhotoLibraryUsageDescription',
-  'NSLocationWhenInUseUsageDescription',
-])('explains %s in Uzbek', (key) => {
-  expect(infoPlist[key]).toMatch(/uchun kerak\.$/);
+it('has only Uzbek purpose strings', () => {
+  // expo-dev-client removes its local network string from release builds.
+  const purposeStrings = Object.entries(infoPlist).filter(
+    ([key]) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
+  );
+
+  expect(Object.fromEntries(purposeStrings)).toEqual({
+    NSCameraUsageDescription: expect.stringMatching(/^Kamera /),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/^Galereya /),
+    NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Joylashuv /),
+    NSMotionUsageDescription: expect.stringMatching(/^Ilova /),
+  });
 });
 
-it('requests no microphone permission', () => {
-  const androidPermissions = manifest['uses-permission']
+it('requests only the Android permissions that the app uses', () => {
+  const permissionNames = manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name']);
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 
-  expect(androidPermissions).not.toContain('android.permission.RECORD_AUDIO');
-  expect(infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
+  expect(permissionNames.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'INTERNET',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
 });

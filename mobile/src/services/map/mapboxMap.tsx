@@ -1,5 +1,5 @@
 import { Camera, MapView, MarkerView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LocationMap, LocationMapProps } from './LocationMap';
 
@@ -11,10 +11,17 @@ function MapboxMap({
   onLoadError,
 }: LocationMapProps): ReactNode {
   const position = [lng, lat];
+
+  // On Android this call creates a map view on the UI thread, which would delay every launch.
+  useEffect(() => {
+    setTelemetryEnabled(false);
+  }, []);
   return (
     // Dragging scrolls the screen around the map; pinching zooms.
     <MapView
       style={StyleSheet.absoluteFill}
+      // Android's SurfaceView ignores the card's rounded corners and screen transitions.
+      surfaceView={false}
       scrollEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
@@ -30,6 +37,6 @@ function MapboxMap({
 }
 
 export function configureMapboxMap(accessToken: string): LocationMap {
-  void setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
+  void setAccessToken(accessToken);
   return MapboxMap;
 }

@@ -1,7 +1,10 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { expoPhotoPicker } from './expoPhotoPicker';
 
+jest.useFakeTimers();
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -9,9 +12,11 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const resizeImage = jest.fn();
+const deleteFile = jest.fn();
 
 beforeEach(() => {
-  resizeImage.mockClear();
+  jest.clearAllMocks();
+  File.mockImplementation((uri) => ({ delete: () => deleteFile(uri) }));
   const image = {
     saveAsync: async ({ format }) => ({ uri: `file:///cache/result.${format}` }),
     release: jest.fn(),
@@ -23,12 +28,14 @@ beforeEach(() => {
   });
 });
 
-function pickFromGallery(asset) {
+async function pickFromGallery(asset) {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({
     canceled: !asset,
     assets: asset ? [asset] : null,
   });
-  return expoPhotoPicker.pickPhotos('gallery', 3);
+  const result = expoPhotoPicker.pickPhotos('gallery', 3);
+  await jest.runAllTimersAsync();
+  return result;
 }
 
 it('converts a small HEIC photo to JPEG', async () => {
@@ -49,6 +56,33 @@ it.each([
 
 it('returns no photo when the user cancels', async () => {
   expect(await pickFromGallery(null)).toEqual([]);
+});
+
+it("deletes the picker's full-size copy", async () => {
+  await pickFromGallery({ uri: 'file:///cache/photo.jpg', width: 800, height: 600 });
+
+  expect(deleteFile.mock.calls).toEqual([['file:///cache/photo.jpg']]);
+});
+
+it('does not resolve while iOS is still dismissing the picker', async () => {
+  const handleResult = jest.fn();
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [] });
+
+  void expoPhotoPicker.pickPhotos('gallery', 1).then(handleResult);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(handleResult).not.toHaveBeenCalled();
+});
+
+it("reports Android 9's denied storage permission", async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error('User rejected permissions'), {
+      code: 'ERR_USER_REJECTED_PERMISSIONS',
+    }),
+  );
+
+  expect(await expoPhotoPicker.pickPhotos('camera', 1)).toBe('permissionDenied');
 });
 
 it('reports a denied camera', async () => {
