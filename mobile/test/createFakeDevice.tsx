@@ -35,6 +35,7 @@ export function createFakeDevice() {
     },
 
     storage: {
+      getAllKeys: async () => [...storedValues.keys()],
       getItem: async (key) => storedValues.get(key) ?? null,
       removeItem: async (key) => void storedValues.delete(key),
       async setItem(key, value) {

@@ -1,13 +1,16 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { device, renderSignedInApp, waitForCachedText } from './testApp';
+import { createPromo } from './factories';
+import { device, records, renderSignedInApp } from './testApp';
 import { fillField, pressButton, pressTab } from './userActions';
 
 export const SERIAL = 'PR80A2604417';
 
-/** Starts the app and waits until the catalogue is stored, as after any earlier online use. */
+/** Starts the app and waits until the catalogue is loaded, as after any earlier online use. */
 export async function renderAppWithCatalogue() {
+  // Home shows a promo only once it has the catalogue.
+  records.promos = [createPromo()];
   await renderSignedInApp();
-  await waitForCachedText('Premium 80 L');
+  await screen.findByText('Qishki aksiya');
 }
 
 /** Reports one camera frame per value. */

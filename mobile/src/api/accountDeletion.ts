@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useDependencies } from '../services/dependencies';
-import { useAccount } from '../store/accountContext';
-import { useCompletionDrafts } from '../store/completions/CompletionDraftsProvider';
-import { eraseUnsentData } from '../store/eraseUnsentData';
+import { useAccount, useCurrentUser } from '../store/accountContext';
+import { eraseAccountData } from '../store/eraseAccountData';
 import { useSessionStore } from '../store/SessionProvider';
 import { deleteAccount, getDeletionPreview } from './generated/sdk.gen';
 import type { DeletionPreview } from './generated/types.gen';
@@ -20,17 +19,18 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 
 /** `onDeleted` runs after the sign-out, when the calling screen is no longer mounted. */
 export function useDeleteAccount(onDeleted: () => void): UseMutationResult<unknown, Error, void> {
-  const { photoStorage, crashReporter } = useDependencies();
+  const dependencies = useDependencies();
   const account = useAccount();
-  const completionDrafts = useCompletionDrafts();
+  const userId = useCurrentUser().id;
   const sessionStore = useSessionStore();
   return useMutation({
     mutationKey: DELETE_ACCOUNT_MUTATION_KEY,
     mutationFn: () => deleteAccount(),
     async onSuccess() {
       sessionStore.signOut();
-      await eraseUnsentData(account, photoStorage).catch(crashReporter.reportError);
-      await completionDrafts.retainDrafts([]);
+      await eraseAccountData(userId, account, dependencies).catch(
+        dependencies.crashReporter.reportError,
+      );
       onDeleted();
     },
   });

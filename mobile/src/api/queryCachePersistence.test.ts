@@ -5,6 +5,7 @@ import { api, records, restartApp, setAirplaneMode, waitForCachedText } from '..
 beforeEach(async () => {
   await renderAppWithCatalogue();
   await waitForCachedText('1240000');
+  await waitForCachedText('Premium 80 L');
 });
 
 it('shows the cached balance under its time after a cold start in airplane mode', async () => {

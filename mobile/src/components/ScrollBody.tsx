@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GUTTER, spacing } from '../constants/layout';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 interface ScrollBodyProps {
   onRefresh?(): Promise<unknown>;
@@ -12,13 +13,9 @@ interface ScrollBodyProps {
 export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
-    >
+    <KeyboardAwareScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

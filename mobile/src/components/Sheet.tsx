@@ -1,10 +1,12 @@
 import { colors } from '@mohir-usta/common/colors';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, layout, radii, spacing } from '../constants/layout';
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -14,15 +16,20 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet. It is open while it is mounted. */
+/**
+ * A bottom sheet. It is open while it is mounted and its screen is in front: a native modal would
+ * otherwise cover the screen that a tapped notification opens.
+ */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={isScreenFocused}
       animationType="fade"
       onRequestClose={onClose}
     >
@@ -44,13 +51,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             </Text>
             <IconButton icon="close" label={t('general.close')} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <KeyboardAwareScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,19 +1,27 @@
 import { useEffect, useState } from 'react';
 
-/** Runs `loadValue` once per mount. Null while it loads; a rejection reaches the error boundary. */
-export function useLoadedValue<Value>(loadValue: () => Promise<Value>): Value | null {
-  const [promise] = useState(loadValue);
-  const [outcome, setOutcome] = useState<{ value: Value | null } | { error: unknown }>({
-    value: null,
-  });
+/**
+ * Runs `loadValue` at mount and `releaseValue` at unmount, also if the load ends after it. Fast
+ * Refresh repeats both. Null while it loads; a rejection reaches the error boundary.
+ */
+export function useLoadedValue<Value>(
+  loadValue: () => Promise<Value>,
+  releaseValue?: (value: Value) => void,
+): Value | null {
+  const [callbacks] = useState({ loadValue, releaseValue });
+  const [outcome, setOutcome] = useState<PromiseSettledResult<Value> | null>(null);
 
   useEffect(() => {
-    promise.then(
-      (value) => setOutcome({ value }),
-      (error: unknown) => setOutcome({ error }),
-    );
-  }, [promise]);
+    const settlement = Promise.allSettled([callbacks.loadValue()]);
+    void settlement.then(([result]) => setOutcome(result));
+    return () => {
+      void settlement.then(([result]) => {
+        setOutcome((currentOutcome) => (currentOutcome === result ? null : currentOutcome));
+        if (result.status === 'fulfilled') callbacks.releaseValue?.(result.value);
+      });
+    };
+  }, [callbacks]);
 
-  if ('error' in outcome) throw outcome.error;
-  return outcome.value;
+  if (outcome?.status === 'rejected') throw outcome.reason;
+  return outcome && outcome.value;
 }

@@ -2,7 +2,7 @@ import { createContext } from 'react';
 import type { Toast } from '../components/ToastCard';
 import { useRequiredContext } from './useRequiredContext';
 
-export type ShowToast = (toast: Toast) => void;
+type ShowToast = (toast: Toast) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

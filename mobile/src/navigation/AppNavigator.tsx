@@ -8,7 +8,6 @@ import { NotificationsScreen } from '../screens/notifications/NotificationsScree
 import { useNotificationHandling } from '../screens/notifications/useNotificationHandling';
 import { usePushRegistration } from '../screens/notifications/usePushRegistration';
 import { useCurrentUser } from '../store/accountContext';
-import { CompletionDraftsProvider } from '../store/completions/CompletionDraftsProvider';
 import { AppStack } from './AppStack';
 import { accountScreens } from './groups/accountScreens';
 import { installationScreens } from './groups/installationScreens';
@@ -35,29 +34,27 @@ export function AppNavigator(): ReactNode {
   }
 
   return (
-    <CompletionDraftsProvider>
-      <NavigationContainer
-        key={String(isActive)}
-        ref={navigationRef}
-        theme={navigationTheme}
-        onReady={handleReady}
-      >
-        <AppStack.Navigator screenOptions={{ headerShown: false }}>
-          {isActive ? (
-            <>
-              <AppStack.Screen name="Tabs" component={TabNavigator} />
-              {installationScreens}
-              {spendingScreens}
-              {serviceScreens}
-              {programScreens}
-            </>
-          ) : (
-            <AppStack.Screen name="AccountState" component={AccountStateScreen} />
-          )}
-          {accountScreens}
-          <AppStack.Screen name="Notifications" component={NotificationsScreen} />
-        </AppStack.Navigator>
-      </NavigationContainer>
-    </CompletionDraftsProvider>
+    <NavigationContainer
+      key={String(isActive)}
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={handleReady}
+    >
+      <AppStack.Navigator screenOptions={{ headerShown: false }}>
+        {isActive ? (
+          <>
+            <AppStack.Screen name="Tabs" component={TabNavigator} />
+            {installationScreens}
+            {spendingScreens}
+            {serviceScreens}
+            {programScreens}
+          </>
+        ) : (
+          <AppStack.Screen name="AccountState" component={AccountStateScreen} />
+        )}
+        {accountScreens}
+        <AppStack.Screen name="Notifications" component={NotificationsScreen} />
+      </AppStack.Navigator>
+    </NavigationContainer>
   );
 }

@@ -55,7 +55,7 @@ export type AppRoutes = {
 
   Profile: undefined;
   /** `serial` starts the message with the installation that it is about. */
-  SupportChat: { serial: string } | undefined;
+  SupportChat: { serial?: string } | undefined;
   ProgramRules: undefined;
   PrivacyPolicy: undefined;
   DeleteAccount: undefined;

@@ -6,7 +6,7 @@ import { deleteQueryCache } from '../api/queryCachePersistence';
 import { useLoadedValue } from '../hooks/useLoadedValue';
 import { useDependencies } from '../services/dependencies';
 import { AccountContext, SessionContext } from './accountContext';
-import { openAccount } from './openAccount';
+import { openAccount, type Account } from './openAccount';
 import { useSessionStore } from './SessionProvider';
 
 interface AccountProviderProps {
@@ -18,23 +18,21 @@ interface AccountProviderProps {
 export function AccountProvider({ session, children }: AccountProviderProps): ReactNode {
   const dependencies = useDependencies();
   const sessionStore = useSessionStore();
-  const account = useLoadedValue(() => openAccount(dependencies, session));
+
+  function closeAccount(openedAccount: Account): void {
+    openedAccount.close();
+    if (sessionStore.getState().session) return;
+    Promise.all([deleteQueryCache(dependencies), Image.clearDiskCache()]).catch(
+      dependencies.crashReporter.reportError,
+    );
+  }
+
+  const account = useLoadedValue(() => openAccount(dependencies, session), closeAccount);
   const isActive = session.user.accountState === 'active';
 
   useEffect(() => {
     if (isActive) void account?.uploadQueue.sendItems();
   }, [account, isActive]);
-
-  useEffect(() => {
-    if (!account) return;
-    return () => {
-      account.close();
-      if (sessionStore.getState().session) return;
-      Promise.all([deleteQueryCache(dependencies), Image.clearDiskCache()]).catch(
-        dependencies.crashReporter.reportError,
-      );
-    };
-  }, [account, dependencies, sessionStore]);
 
   if (!account) return null;
   return (

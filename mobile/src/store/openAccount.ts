@@ -8,6 +8,7 @@ import type { AppDependencies } from '../services/dependencies';
 import { openSocket, type AppSocket } from '../services/socket/openSocket';
 import { createChatOutbox, type ChatOutbox } from './chat/chatOutbox';
 import { loadOutboxStore, type OutboxStore } from './chat/outboxStore';
+import { loadCompletionDrafts, type CompletionDrafts } from './completionDrafts';
 import { loadPersistedStore, type PersistedStore } from './persistedStore';
 import { createScanDraft, type ScanDraftActions } from './submissions/scanDraft';
 import { loadSubmissionStore, type SubmissionStore } from './submissions/submissionStore';
@@ -22,6 +23,7 @@ export interface Account {
   uploadQueue: UploadQueue;
   outboxStore: OutboxStore;
   chatOutbox: ChatOutbox;
+  completionDrafts: CompletionDrafts;
   /** The last status level that the installer has seen. */
   seenLevelStore: PersistedStore<{ statusLevel: StatusLevel }>;
   close(): void;
@@ -39,16 +41,18 @@ export async function openAccount(
   { token, user }: SignInResult,
 ): Promise<Account> {
   const queryClient = createQueryClient();
-  const [submissionStore, outboxStore, seenLevelStore, stopPersistingCache] = await Promise.all([
-    loadSubmissionStore(dependencies.storage, user.id),
-    loadOutboxStore(dependencies.storage, user.id),
-    loadPersistedStore(dependencies.storage, {
-      key: `seen-level:${user.id}`,
-      version: 1,
-      initialState: { statusLevel: user.statusLevel },
-    }),
-    persistQueryCache(queryClient, dependencies, user.id),
-  ]);
+  const [submissionStore, outboxStore, completionDrafts, seenLevelStore, stopPersistingCache] =
+    await Promise.all([
+      loadSubmissionStore(dependencies.storage, user.id),
+      loadOutboxStore(dependencies.storage, user.id),
+      loadCompletionDrafts(dependencies, user.id),
+      loadPersistedStore(dependencies.storage, {
+        key: `seen-level:${user.id}`,
+        version: 1,
+        initialState: { statusLevel: user.statusLevel },
+      }),
+      persistQueryCache(queryClient, dependencies, user.id),
+    ]);
   const uploadQueue = createUploadQueue(submissionStore, queryClient, dependencies);
   const { socket, closeSocket } = openSocket({
     apiOrigin: dependencies.apiOrigin,
@@ -69,6 +73,7 @@ export async function openAccount(
     uploadQueue,
     outboxStore,
     chatOutbox,
+    completionDrafts,
     seenLevelStore,
     close() {
       closeSocket();

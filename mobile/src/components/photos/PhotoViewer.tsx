@@ -1,4 +1,5 @@
 import { colors } from '@mohir-usta/common/colors';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const [index, setIndex] = useState(initialIndex);
   const photo = photos[index];
 
@@ -31,6 +33,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      visible={isScreenFocused}
       animationType="fade"
       onRequestClose={onClose}
     >

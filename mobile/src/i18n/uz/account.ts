@@ -37,7 +37,7 @@ export const account = {
       payout: 'Pul yechish so‘rovingiz ko‘rib chiqilishini kuting.',
       gift_order: 'Sovg‘angiz topshirilishini kuting.',
       service_request:
-        'Servis buyurtmasini yakunlang yoki undan voz keching. Kafolat ishi bo‘lsa, haqi ko‘rib chiqilishini kuting.',
+        'Servis buyurtmasini yakunlang yoki qaytaring. Kafolat ishi bo‘lsa, xizmat haqi ko‘rib chiqilishini kuting.',
     },
     losses: 'Bekor bo‘ladi',
     balance: 'Mavjud balans',

@@ -9,6 +9,7 @@ export const general = {
   loadMore: 'Yana yuklash',
   loading: 'Yuklanmoqda',
   openSettings: 'Sozlamalarni ochish',
+  contactSupport: 'Yordam xizmatiga yozish',
   offline: 'Internet yo‘q',
   loadFailed: 'Yuklab bo‘lmadi',
   storageFull: 'Telefon xotirasida joy qolmadi. Joy bo‘shatib, qayta urinib ko‘ring.',
@@ -17,6 +18,11 @@ export const general = {
     offline: 'Internet yo‘q · oxirgi yangilanish {{time}}',
     slow: 'Aloqa sekin · oxirgi yangilanish {{time}}',
     failed: 'Yangilab bo‘lmadi · oxirgi yangilanish {{time}}',
+  },
+  unsavedChanges: {
+    title: 'Saqlamasdan chiqasizmi?',
+    text: 'Kiritgan o‘zgarishlaringiz yo‘qoladi.',
+    confirm: 'Saqlamasdan chiqish',
   },
   crash: {
     title: 'Ilovada xatolik yuz berdi',

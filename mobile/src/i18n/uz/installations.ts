@@ -8,7 +8,6 @@ export const installations = {
   total: 'Jami',
   rejectReason: 'Rad etish sababi',
   resubmit: 'Qayta yuborish',
-  contactSupport: 'Yordamga yozish',
   empty: {
     title: 'Birinchi qurilmangizni skanerlang',
     text: 'Har bir tasdiqlangan o‘rnatish uchun hamyoningizga bonus tushadi.',
@@ -29,7 +28,7 @@ export const installations = {
   },
   edit: {
     action: 'Tahrirlash',
-    title: 'Qoralama almashtirilsinmi?',
+    title: 'Tugallanmagan o‘rnatish almashtirilsinmi?',
     text: 'Skanerda tugallanmagan boshqa o‘rnatish bor. Uning suratlari o‘chiriladi.',
     confirm: 'Almashtirish',
   },

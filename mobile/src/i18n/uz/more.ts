@@ -10,7 +10,6 @@ export const more = {
     saved: 'Ism saqlandi',
     memberSince: 'Ro‘yxatdan o‘tgan',
     readOnlyHint: 'Telefon raqami yoki hududni o‘zgartirish uchun yordam xizmatiga yozing.',
-    contactSupport: 'Yordam xizmatiga yozish',
   },
   groups: {
     work: 'Ishlarim',

@@ -6,5 +6,5 @@ export const notifications = {
     title: 'Hali bildirishnomalar yo‘q',
     text: 'Tekshiruv natijalari, to‘lovlar va yangi buyurtmalar shu yerda ko‘rinadi.',
   },
-  denied: { title: 'Ilova yopiqligida xabar kelmaydi', text: 'Sozlamalarda ruxsat bering' },
+  denied: { title: 'Ilova yopiq paytda xabar kelmaydi', text: 'Sozlamalarda ruxsat bering' },
 } as const;

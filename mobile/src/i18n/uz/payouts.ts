@@ -50,7 +50,7 @@ export const payouts = {
     remove: {
       label: '{{card}} kartasini o‘chirish',
       title: 'Karta o‘chirilsinmi?',
-      text: '{{card}} ro‘yxatdan o‘chadi. Avval so‘ralgan pul baribir shu kartaga o‘tkaziladi.',
+      text: '{{card}} ro‘yxatdan o‘chiriladi. Avval so‘ralgan pul baribir shu kartaga o‘tkaziladi.',
       action: 'O‘chirish',
       done: 'Karta o‘chirildi',
     },

@@ -39,7 +39,7 @@ export const programRules = {
       title: 'Servis buyurtmalari',
       items: [
         'O‘z hududingizdagi buyurtmalardan bir vaqtda ko‘pi bilan 2 tasini olasiz.',
-        'Buyurtmadan sababini yozib, kuniga 3 martagacha voz kechish mumkin.',
+        'Buyurtmani sababini yozib qaytarish mumkin, kuniga ko‘pi bilan 3 marta.',
         'Xizmat haqini mijoz joyida to‘laydi. Kafolat ishlarida u tekshiruvdan so‘ng hamyoningizga tushadi.',
       ],
     },

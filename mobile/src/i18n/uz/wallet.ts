@@ -8,7 +8,6 @@ export const wallet = {
   negative:
     'Balansingiz manfiy. Yangi bonuslar uni qoplagach, yana pul yechishingiz va sovg‘a olishingiz mumkin.',
   openWallet: 'Hamyonga o‘tish',
-  contactSupport: 'Yordamga yozish',
   refunded: 'Pul balansga qaytdi',
   empty: {
     title: 'Hali amallar yo‘q',

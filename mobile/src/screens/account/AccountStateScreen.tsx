@@ -6,7 +6,6 @@ import { useUnreadReplyCount } from '../../api/chat';
 import { useCurrentUserQuery } from '../../api/currentUser';
 import { BrandHeader } from '../../components/BrandHeader';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { MenuRow } from '../../components/MenuRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
@@ -16,6 +15,7 @@ import { StateView } from '../../components/StateView';
 import { Timeline } from '../../components/Timeline';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useCurrentUser } from '../../store/accountContext';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { SignOutSheet } from './SignOutSheet';
 
 function AccountStateView(): ReactNode {
@@ -71,12 +71,7 @@ export function AccountStateScreen({ navigation }: AppScreenProps<'AccountState'
       query={userQuery}
       header={
         <BrandHeader caption={formatPhone(phone)} title={fullName}>
-          <IconButton
-            variant="outline"
-            icon="logout"
-            label={t('account.signOut.action')}
-            onPress={() => setIsSignOutOpen(true)}
-          />
+          <NotificationBell />
         </BrandHeader>
       }
       footer={
@@ -111,6 +106,11 @@ export function AccountStateScreen({ navigation }: AppScreenProps<'AccountState'
             icon="privacy-tip"
             title={t('more.links.PrivacyPolicy')}
             onPress={() => navigation.navigate('PrivacyPolicy')}
+          />
+          <MenuRow
+            icon="logout"
+            title={t('account.signOut.action')}
+            onPress={() => setIsSignOutOpen(true)}
           />
           <MenuRow
             icon="delete-outline"

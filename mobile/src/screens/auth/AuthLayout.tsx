@@ -1,7 +1,8 @@
 import { colors } from '@mohir-usta/common/colors';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView } from '../../components/KeyboardAwareScrollView';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -23,9 +24,8 @@ export function AuthLayout({ title, alternative, children }: AuthLayoutProps): R
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <LightStatusBar />
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
-      <ScrollView
+      <KeyboardAwareScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         {!isKeyboardVisible && <AuthHero />}
@@ -47,7 +47,7 @@ export function AuthLayout({ title, alternative, children }: AuthLayoutProps): R
             </Text>
           </Touchable>
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { AuthScreenProps } from '../../navigation/routes';
+import { ConsentText } from './ConsentText';
 import { RegionField } from './RegionField';
 
 /** Follows a sign-in with an unregistered phone, and reuses its verified code. */
@@ -40,6 +41,7 @@ export function CompleteRegistrationScreen({
         />
         <FullNameField control={control} name="fullName" />
         <RegionField control={control} name="regionId" />
+        <ConsentText />
         <ErrorNotice error={error} />
       </ScrollBody>
     </Screen>

@@ -3,13 +3,14 @@ import { colors } from '@mohir-usta/common/colors';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@mohir-usta/common/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Photo } from '../../components/photos/Photo';
 import { PhotoSourceSheet } from '../../components/photos/PhotoSourceSheet';
 import { Text } from '../../components/Text';
 import { layout, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/layout';
 import { MAX_FONT_SCALE, typography } from '../../constants/typography';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useDependencies } from '../../services/dependencies';
 import { useChatDraft } from './useChatDraft';
 
@@ -24,7 +25,7 @@ export function Composer({ serial, onEnqueued }: ComposerProps): ReactNode {
   const { photoStorage } = useDependencies();
   const { draft, updateDraft, enqueueDraft } = useChatDraft(serial);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const oneLineHeight = MIN_TOUCH_SIZE * useWindowDimensions().fontScale;
+  const oneLineHeight = MIN_TOUCH_SIZE * useFontScale();
   const { text, photoName } = draft;
   const isEmpty = text.trim() === '' && photoName === null;
   const isTooLong = text.trim().length > MAX_CHAT_MESSAGE_LENGTH;

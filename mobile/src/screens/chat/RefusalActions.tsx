@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
+import { useStorageErrorHandler } from '../../hooks/useStorageErrorHandler';
 import { useAccount } from '../../store/accountContext';
 import type { OutboxMessage } from '../../store/chat/outboxStore';
-import { useStorageErrorHandler } from './useStorageErrorHandler';
 
 /** The reason and the choices under a refused message; nothing for any other. */
 export function RefusalActions({ message }: { message: OutboxMessage }): ReactNode {

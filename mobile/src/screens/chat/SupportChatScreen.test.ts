@@ -215,12 +215,25 @@ describe('sending', () => {
     await waitForStoredTexts(['Salom']);
   });
 
-  it('deletes the photo of a discarded message', async () => {
+  it('sends the message after a photo on which the server fails', async () => {
+    api.setError('POST /chat/images', 500, 'internal_error');
+    await renderChat();
+    await addPhoto();
+
+    await sendText('Bir');
+    await sendText('Ikki');
+
+    await waitForStoredTexts(['Ikki']);
+  });
+
+  it('deletes the photo of a discarded message, even on a full disk', async () => {
     api.setError('POST /chat/images', 422, 'invalid_photo');
     await renderChat();
     await addPhoto();
     await pressButton('Yuborish');
 
+    await screen.findByText('Yuborilmadi');
+    device.setDiskFull(true);
     await pressButton('O‘chirish');
 
     await waitFor(() => expect(device.storedPhotos.size).toBe(0));

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStorageErrorHandler } from '../../hooks/useStorageErrorHandler';
 import { useDependencies } from '../../services/dependencies';
 import { useAccount } from '../../store/accountContext';
 import { EMPTY_CHAT_DRAFT, type ChatDraft } from '../../store/chat/outboxStore';
-import { useStorageErrorHandler } from './useStorageErrorHandler';
 
 interface ChatDraftState {
   draft: ChatDraft;

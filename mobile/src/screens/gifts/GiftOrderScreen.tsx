@@ -11,10 +11,10 @@ import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { SupportButton } from '../../components/SupportButton';
 import { Timeline, type TimelineStep } from '../../components/Timeline';
 import { ValueRow } from '../../components/ValueRow';
 import type { AppScreenProps } from '../../navigation/routes';
-import { SupportButton } from '../wallet/SupportButton';
 import { GiftOrderStateChip } from './GiftOrderStateChip';
 import { GiftPhoto } from './GiftPhoto';
 

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { Installation } from '../../api/generated/types.gen';
 import { useInstallation } from '../../api/installations';
 import { BonusCard } from '../../components/BonusCard';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { SupportButton } from '../../components/SupportButton';
 import { Timeline, type TimelineStep } from '../../components/Timeline';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useAccount } from '../../store/accountContext';
@@ -89,12 +89,7 @@ export function InstallationScreen({
                   onReplace={() => resubmitInstallation(installation)}
                 />
               )}
-              <Button
-                variant="outline"
-                icon="support-agent"
-                label={t('installations.contactSupport')}
-                onPress={() => navigation.navigate('SupportChat', { serial: installation.serial })}
-              />
+              <SupportButton serial={installation.serial} />
             </>
           )}
         </QueryContent>

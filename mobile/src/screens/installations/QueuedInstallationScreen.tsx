@@ -7,7 +7,7 @@ import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Timeline } from '../../components/Timeline';
-import { useToast } from '../../hooks/useToast';
+import { useStorageErrorHandler } from '../../hooks/useStorageErrorHandler';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useAccount } from '../../store/accountContext';
 import { useQueuedItems } from '../../store/submissions/submissionHooks';
@@ -23,7 +23,7 @@ export function QueuedInstallationScreen({
   route,
 }: AppScreenProps<'QueuedInstallation'>): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const handleStorageError = useStorageErrorHandler();
   const { uploadQueue, scanDraft } = useAccount();
   const item = useQueuedItems().find(({ clientId }) => clientId === route.params.clientId);
   const acceptedId = uploadQueue.findAcceptedInstallation(route.params.clientId)?.id;
@@ -31,10 +31,6 @@ export function QueuedInstallationScreen({
   useEffect(() => {
     if (acceptedId) navigation.replace('Installation', { id: acceptedId });
   }, [acceptedId, navigation]);
-
-  function showStorageError(): void {
-    showToast({ tone: 'danger', title: t('general.storageFull') });
-  }
 
   if (!item) return null;
   const { state, photos } = summarizeQueuedItem(item);
@@ -46,11 +42,11 @@ export function QueuedInstallationScreen({
         onReplace={() =>
           scanDraft
             .editQueuedItem(item)
-            .then(() => navigation.replace('ScanForm'), showStorageError)
+            .then(() => navigation.replace('ScanForm'), handleStorageError)
         }
       />
       <DiscardButton
-        onDiscard={() => uploadQueue.discardItem(item).then(navigation.goBack, showStorageError)}
+        onDiscard={() => uploadQueue.discardItem(item).then(navigation.goBack, handleStorageError)}
       />
     </>
   );

@@ -10,7 +10,9 @@ import { FullNameField } from '../../components/form/FullNameField';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { SupportButton } from '../../components/SupportButton';
 import { Text } from '../../components/Text';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { ValueRow } from '../../components/ValueRow';
 import { useToast } from '../../hooks/useToast';
 import type { AppScreenProps } from '../../navigation/routes';
@@ -20,8 +22,8 @@ export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactN
   const { t } = useTranslation();
   const showToast = useToast();
   const { fullName, phone, regionName, createdAt } = useCurrentUser();
-  const { mutate, error, isPending } = useUpdateProfile();
-  const { control, handleSubmit } = useForm({ defaultValues: { fullName } });
+  const { mutate, error, isPending, isSuccess } = useUpdateProfile();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { fullName } });
 
   const saveProfile = handleSubmit((values) =>
     mutate(values, {
@@ -48,13 +50,9 @@ export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactN
         <Text variant="caption" color="textSecondary">
           {t('more.profile.readOnlyHint')}
         </Text>
-        <Button
-          variant="outline"
-          icon="support-agent"
-          label={t('more.profile.contactSupport')}
-          onPress={() => navigation.navigate('SupportChat')}
-        />
+        <SupportButton />
       </ScrollBody>
+      <UnsavedChangesGuard hasChanges={formState.isDirty && !isPending && !isSuccess} />
     </Screen>
   );
 }

@@ -31,6 +31,24 @@ describe('the profile', () => {
     expect(await screen.findByText('Azizbek Karimov')).toBeVisible();
   });
 
+  it('keeps the typed name when leaving is cancelled', async () => {
+    await editName();
+
+    await pressButton('Orqaga');
+    await pressButton('Bekor qilish');
+
+    expect(screen.getByLabelText('Ism va familiya')).toHaveDisplayValue('Azizbek Karimov');
+  });
+
+  it('discards the typed name after confirmation', async () => {
+    await editName();
+
+    await pressButton('Orqaga');
+    await pressButton('Saqlamasdan chiqish');
+
+    expect(await screen.findByRole('button', { name: 'Aziz Karimov' })).toBeVisible();
+  });
+
   it('keeps the typed name when saving fails', async () => {
     await editName();
     await setAirplaneMode(true);

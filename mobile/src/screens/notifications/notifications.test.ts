@@ -40,6 +40,15 @@ describe('list', () => {
     expect(await screen.findByText('Surat xira')).toBeVisible();
   });
 
+  it('opens for a blocked account', async () => {
+    records.user.accountState = 'blocked';
+    await renderSignedInApp();
+
+    await pressButton('Bildirishnomalar: 1 ta yangi');
+
+    expect(await screen.findByText('Xabar matni')).toBeVisible();
+  });
+
   it('works without the push permission', async () => {
     device.pushGateway.permission = 'blocked';
     await renderSignedInApp();
@@ -153,6 +162,16 @@ describe('push', () => {
     await restartApp(() => device.pushGateway.tapNotification(createNotification(REJECTION)));
 
     expect(await screen.findByText('Surat xira')).toBeVisible();
+  });
+
+  it('hides an open sheet when a tap opens another screen', async () => {
+    await renderSignedInApp();
+    await pressTab('Yana');
+    await pressButton('Chiqish');
+
+    await act(async () => device.pushGateway.tapNotification(createNotification(REJECTION)));
+
+    expect(screen.queryByText('Hisobdan chiqasizmi?', { includeHiddenElements: true })).toBeNull();
   });
 
   it('opens a request that is beyond the loaded list', async () => {

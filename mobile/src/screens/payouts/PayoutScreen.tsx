@@ -10,12 +10,12 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Skeleton } from '../../components/Skeleton';
+import { SupportButton } from '../../components/SupportButton';
 import { Timeline, type TimelineStep } from '../../components/Timeline';
 import { ValueRow } from '../../components/ValueRow';
 import type { AppScreenProps } from '../../navigation/routes';
 import { CardRow } from '../cards/CardRow';
 import { AmountCard } from '../wallet/AmountCard';
-import { SupportButton } from '../wallet/SupportButton';
 import { PayoutStateChip } from './PayoutStateChip';
 
 function listSteps({ state, createdAt, decidedAt }: Payout, t: TFunction): TimelineStep[] {

@@ -10,9 +10,13 @@ import { LightStatusBar } from '../../components/LightStatusBar';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { GUTTER, layout, radii, spacing } from '../../constants/layout';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsInsideTabs } from '../../hooks/useIsInsideTabs';
 import { useDependencies } from '../../services/dependencies';
 import { useSerialReader } from './useSerialReader';
+
+/** Fits the longest hint on a narrow phone; the frame shrinks to provide it. */
+const MIN_INSTRUCTIONS_HEIGHT = 160;
 
 interface ViewfinderProps {
   isCameraOn: boolean;
@@ -31,6 +35,7 @@ export function Viewfinder({
   const { CameraPreview } = useDependencies().scanner;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
   const isTab = useIsInsideTabs();
   const { hint, readBarcode } = useSerialReader(onSerial);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -67,7 +72,7 @@ export function Viewfinder({
       </View>
       <View style={styles.spaceAboveFrame} />
       <View style={styles.frame} />
-      <View style={styles.instructions}>
+      <View style={[styles.instructions, { minHeight: MIN_INSTRUCTIONS_HEIGHT * fontScale }]}>
         <Text variant="button" color="onPrimary" align="center">
           {t('scan.instruction')}
         </Text>
@@ -100,6 +105,8 @@ const styles = StyleSheet.create({
   spaceAboveFrame: { flex: 1, pointerEvents: 'none' },
   frame: {
     height: 170,
+    minHeight: 96,
+    flexShrink: 1,
     marginHorizontal: spacing.lg,
     borderRadius: radii.hero,
     borderWidth: 3,

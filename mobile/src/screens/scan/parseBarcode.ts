@@ -1,8 +1,7 @@
 import type { Barcode } from '../../services/scanner/Scanner';
 import { isValidSerial, normalizeSerial } from './serial';
 
-export type BarcodeContent =
-  { kind: 'serial'; serial: string } | { kind: 'productCode' | 'unreadable' };
+type BarcodeContent = { kind: 'serial'; serial: string } | { kind: 'productCode' | 'unreadable' };
 
 /** These identify a model, yet their digits would pass as a serial. */
 const PRODUCT_CODE_TYPES = ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'];

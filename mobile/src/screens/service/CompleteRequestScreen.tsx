@@ -15,7 +15,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../hooks/useToast';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useDependencies } from '../../services/dependencies';
-import { useCompletionDrafts } from '../../store/completions/CompletionDraftsProvider';
+import { useAccount } from '../../store/accountContext';
 import { ProblemCard } from './ProblemCard';
 
 export function CompleteRequestScreen({
@@ -28,7 +28,7 @@ export function CompleteRequestScreen({
   const showToast = useToast();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const drafts = useCompletionDrafts();
+  const drafts = useAccount().completionDrafts;
   const { data: requests } = useAssignedRequests();
   const request = requests?.find((item) => item.id === id);
   const { mutate, error, isPending } = useCompleteRequest();

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useAssignedRequests } from '../../api/serviceRequests';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCompletionDrafts } from '../../store/completions/CompletionDraftsProvider';
+import { useAccount } from '../../store/accountContext';
 
 /**
  * Runs while the tabs exist. It keeps the taken requests cached for offline use, and removes the
@@ -9,7 +9,7 @@ import { useCompletionDrafts } from '../../store/completions/CompletionDraftsPro
  */
 export function useAssignedRequestSync(): void {
   const navigation = useAppNavigation();
-  const drafts = useCompletionDrafts();
+  const drafts = useAccount().completionDrafts;
   const { data: requests, isSuccess, isFetchedAfterMount } = useAssignedRequests();
 
   useEffect(() => {

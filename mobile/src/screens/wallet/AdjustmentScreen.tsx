@@ -9,11 +9,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Skeleton } from '../../components/Skeleton';
+import { SupportButton } from '../../components/SupportButton';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
 import type { AppScreenProps } from '../../navigation/routes';
 import { AmountCard } from './AmountCard';
-import { SupportButton } from './SupportButton';
 
 export function AdjustmentScreen({ navigation, route }: AppScreenProps<'Adjustment'>): ReactNode {
   const { t } = useTranslation();

@@ -59,12 +59,11 @@ export function createChatOutbox(
     }));
   }
 
-  async function removeMessage({ clientId, photoName }: OutboxMessage): Promise<void> {
-    await store.saveState(({ draft, messages }) => ({
+  function removeMessage(clientId: string): Promise<void> {
+    return store.saveState(({ draft, messages }) => ({
       draft,
       messages: messages.filter((message) => message.clientId !== clientId),
     }));
-    if (photoName) photoStorage.deletePhoto(photoName);
   }
 
   /** Sets the message's `imageUrl` or its `refusalCode`; rejects after a transient failure. */
@@ -81,18 +80,21 @@ export function createChatOutbox(
       const { data } = await uploadChatImage({ ...UPLOAD_OPTIONS, body, signal });
       await updateMessage(clientId, { imageUrl: data.url });
     } catch (error) {
-      if (!isDefiniteRefusal(error)) throw error;
-      await updateMessage(clientId, { refusalCode: getFailureCode(error) });
+      const refusalCode = getFailureCode(error);
+      // The server may fail on this photo every time, which must not block the later messages.
+      if (!isDefiniteRefusal(error) && refusalCode !== 'internal_error') throw error;
+      await updateMessage(clientId, { refusalCode });
     }
   }
 
   async function sendMessage(message: OutboxMessage): Promise<'done' | 'retry'> {
-    const { clientId, text, imageUrl } = message;
+    const { clientId, text, imageUrl, photoName } = message;
     const result = await emitMessage(socket, { clientId, threadId, text, imageUrl });
     if (!result) return 'retry';
     if ('message' in result) {
       cacheChatMessage(queryClient, result.message);
-      await removeMessage(message);
+      await removeMessage(clientId);
+      if (photoName) photoStorage.deletePhoto(photoName);
       return 'done';
     }
     if (isTransientSendFailure(result.error.code)) return 'retry';
@@ -139,7 +141,11 @@ export function createChatOutbox(
       await updateMessage(clientId, { refusalCode: null, imageUrl: undefined });
       void retryLoop.run();
     },
-    discardMessage: removeMessage,
+    async discardMessage({ clientId, photoName }) {
+      // On a full disk, deleting the photo frees the space that the write needs.
+      if (photoName) photoStorage.deletePhoto(photoName);
+      await removeMessage(clientId);
+    },
     stop: retryLoop.stop,
   };
 }

@@ -35,9 +35,8 @@ export function createScanDraft(
     updateDraft,
 
     async resetDraft(serial = '') {
-      const replacedPhotoNames = store.getState().draft.photoNames;
+      store.getState().draft.photoNames.forEach(photoStorage.deletePhoto);
       await updateDraft({ ...EMPTY_DRAFT, serial });
-      replacedPhotoNames.forEach(photoStorage.deletePhoto);
     },
 
     async editQueuedItem({ clientId, serial, productId, photoNames, coordinates }) {

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { storeInstallation } from '../../../test/addDefaultHandlers';
 import { createUser } from '../../../test/factories';
-import { LOST_RESPONSE } from '../../../test/FakeApiServer';
+import { LOST_RESPONSE, ResponseError } from '../../../test/FakeApiServer';
 import {
   fillScanForm,
   renderAppWithCatalogue,
@@ -132,6 +132,20 @@ it('sends the next item after a refused one', async () => {
   expect(records.installations).toMatchObject([{ serial: 'PR80A0000002' }]);
 });
 
+it('sends the next item while the server fails on the first', async () => {
+  api.setHandler(UPLOAD_ROUTE, ({ body }) => {
+    if (body.serial === 'PR80A0000001') throw new ResponseError(500, 'internal_error');
+    return storeInstallation(records, body);
+  });
+  await queueOffline('PR80A0000001', 'PR80A0000002');
+
+  await setAirplaneMode(false);
+
+  await screen.findByText('Kutilmoqda');
+  expect(records.installations).toMatchObject([{ serial: 'PR80A0000002' }]);
+  expect(screen.getByText('Tarmoq kutilmoqda')).toBeVisible();
+});
+
 it('sends the next item when the photo file of the first is missing', async () => {
   await queueOffline('PR80A0000001');
   device.storedPhotos.clear();
@@ -152,8 +166,9 @@ it('reopens a refused item in the form with its photo', async () => {
   expect(screen.getByText('1 / 3')).toBeVisible();
 });
 
-it('deletes the photos of a discarded item', async () => {
+it('deletes the photos of a discarded item, even on a full disk', async () => {
   await queueRefusedItem();
+  device.setDiskFull(true);
   await pressButton('O‘chirish');
 
   await pressButton('Ha, o‘chirish');

@@ -12,12 +12,16 @@ import { EMPTY_DRAFT, type QueuedInstallation, type SubmissionStore } from './su
 export interface UploadQueue {
   /** Moves the draft into the queue. Rejects, changing nothing, if storage refuses the write. */
   enqueueItem(item: QueuedInstallation): Promise<void>;
-  /** Sends the unrefused items, oldest first, until one fails for a transient reason. */
+  /** Sends the unrefused items, oldest first, until a transient failure other than a 5xx. */
   sendItems(): Promise<void>;
   discardItem(item: QueuedInstallation): Promise<void>;
   /** The server's record of an item that was accepted since the app started. */
   findAcceptedInstallation(clientId: string): Installation | undefined;
   stop(): void;
+}
+
+function isServerError(error: unknown): boolean {
+  return isAxiosError(error) && error.response !== undefined && error.response.status >= 500;
 }
 
 export function createUploadQueue(
@@ -27,12 +31,11 @@ export function createUploadQueue(
 ): UploadQueue {
   const acceptedByClientId = new Map<string, Installation>();
 
-  async function removeItem({ clientId, photoNames }: QueuedInstallation): Promise<void> {
-    await store.saveState((state) => ({
+  function removeItem(clientId: string): Promise<void> {
+    return store.saveState((state) => ({
       ...state,
       queuedItems: state.queuedItems.filter((item) => item.clientId !== clientId),
     }));
-    photoNames.forEach(photoStorage.deletePhoto);
   }
 
   function markRefused(clientId: string, refusalCode: FailureCode): Promise<void> {
@@ -55,10 +58,13 @@ export function createUploadQueue(
       const { data: installation } = await submitInstallation({ ...UPLOAD_OPTIONS, body, signal });
       acceptedByClientId.set(clientId, installation);
       cacheAcceptedInstallation(queryClient, installation);
-      await removeItem(item);
+      // The write comes first: an item without its photos would count as refused after a crash.
+      await removeItem(clientId);
+      photoNames.forEach(photoStorage.deletePhoto);
     } catch (error) {
-      if (!isDefiniteRefusal(error)) throw error;
-      await markRefused(clientId, getFailureCode(error));
+      if (isDefiniteRefusal(error)) return markRefused(clientId, getFailureCode(error));
+      // The server may fail on this item alone, so it stays queued without blocking later ones.
+      if (!isServerError(error)) throw error;
     }
   }
 
@@ -68,7 +74,8 @@ export function createUploadQueue(
       for (const item of store.getState().queuedItems) {
         if (!item.refusalCode) await sendItem(item, signal);
       }
-      return 'done';
+      const hasUnsentItems = store.getState().queuedItems.some((item) => !item.refusalCode);
+      return hasUnsentItems ? 'retry' : 'done';
     } catch (error) {
       if (!isAxiosError(error)) crashReporter.reportError(error);
       return 'retry';
@@ -85,7 +92,11 @@ export function createUploadQueue(
         queuedItems: [...queuedItems, item],
       })),
     sendItems: retryLoop.run,
-    discardItem: removeItem,
+    async discardItem({ clientId, photoNames }) {
+      // On a full disk, deleting the photos frees the space that the write needs.
+      photoNames.forEach(photoStorage.deletePhoto);
+      await removeItem(clientId);
+    },
     findAcceptedInstallation: (clientId) => acceptedByClientId.get(clientId),
     stop: retryLoop.stop,
   };

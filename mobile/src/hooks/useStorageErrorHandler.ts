@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../hooks/useToast';
-import { useDependencies } from '../../services/dependencies';
+import { useDependencies } from '../services/dependencies';
+import { useToast } from './useToast';
 
-/** Reports and explains a failed write to the outbox. */
+/** Reports and explains a failed write to the phone's storage. */
 export function useStorageErrorHandler(): (error: unknown) => void {
   const { t } = useTranslation();
   const { crashReporter } = useDependencies();

@@ -1,5 +1,5 @@
-import type { AppDependencies } from '../../services/dependencies';
-import { loadPersistedStore } from '../persistedStore';
+import type { AppDependencies } from '../services/dependencies';
+import { loadPersistedStore } from './persistedStore';
 
 export interface CompletionDraft {
   photoNames: string[];
@@ -55,8 +55,8 @@ export async function loadCompletionDrafts(
       for (const [requestId, { photoNames }] of [...draftByRequestId]) {
         if (requestIds.includes(requestId)) continue;
         draftByRequestId.delete(requestId);
-        await saveDrafts();
         photoNames.forEach(photoStorage.deletePhoto);
+        await saveDrafts();
       }
     },
 
