@@ -31,11 +31,14 @@ export async function lockActiveInstaller(userId: string): Promise<User> {
   return user;
 }
 
+export function assertUndeletedAccount({ id, accountState }: User): void {
+  if (accountState === 'deleted')
+    throw new ApiError('state_conflict', `Installer ${id} is deleted`);
+}
+
 export async function lockUndeletedInstaller(userId: string): Promise<User> {
   const user = await lockInstaller(userId);
-  if (user.accountState === 'deleted') {
-    throw new ApiError('state_conflict', `Installer ${userId} is deleted`);
-  }
+  assertUndeletedAccount(user);
   return user;
 }
 

@@ -3,7 +3,7 @@ import { ApiError, requireRecord } from '../../errors/ApiError.js';
 import type { AuditAction } from '../../models/AuditEntry.js';
 import { Installation, type InstallationState } from '../../models/Installation.js';
 import type { InstallationReview } from '../../schemas/adminInstallations.js';
-import { lockInstaller } from '../accounts/accountGuards.js';
+import { assertUndeletedAccount, lockInstaller } from '../accounts/accountGuards.js';
 import { describeChanges } from '../audit/describeChanges.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { createNotification } from '../notifications/createNotification.js';
@@ -34,7 +34,7 @@ async function recordDecision(
     installationId,
   );
   const { userId, serial, bonusTotal } = installation;
-  await lockInstaller(userId);
+  const installer = await lockInstaller(userId);
   // Another decision may have committed while this one waited for the lock.
   await installation.reload();
   if (installation.state !== expectedState) {
@@ -43,6 +43,8 @@ async function recordDecision(
       `Installation state is ${installation.state}, expected ${expectedState}`,
     );
   }
+  // A deleted account's balance must stay zero.
+  assertUndeletedAccount(installer);
 
   const values = { state: rejectReason === null ? 'approved' : 'rejected', rejectReason } as const;
   await recordAuditEntry(context, {
