@@ -60,16 +60,17 @@ export function revealPayoutCard(
   });
 }
 
-export function exportPayouts(
+/** Builds the workbook after the commit, which releases the installers' locks. */
+export async function exportPayouts(
   context: ServiceContext,
   actorId: string,
   payoutIds: string[],
 ): Promise<Download> {
-  return runInTransaction(async () => {
-    const transfers = await claimPayouts(context, actorId, payoutIds, 'payout.export');
-    const fileName = `tolovlar-${getTashkentDay(context.clock.getTime())}.xlsx`;
-    return createSpreadsheet(fileName, TRANSFER_COLUMNS, transfers);
-  });
+  const transfers = await runInTransaction(() =>
+    claimPayouts(context, actorId, payoutIds, 'payout.export'),
+  );
+  const fileName = `tolovlar-${getTashkentDay(context.clock.getTime())}.xlsx`;
+  return createSpreadsheet(fileName, TRANSFER_COLUMNS, transfers);
 }
 
 /** Any administrator can release a claim, because its holder may be absent or disabled. */
