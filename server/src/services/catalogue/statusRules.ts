@@ -6,7 +6,7 @@ import { User } from '../../models/User.js';
 import type { StatusRuleView } from '../../schemas/statusRules.js';
 import { USER_ROW_LOCK } from '../accounts/accountGuards.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
-import { createNotification } from '../notifications/createNotification.js';
+import { createNotifications } from '../notifications/createNotification.js';
 import type { ServiceContext } from '../ServiceContext.js';
 
 export function listStatusRules(): Promise<StatusRuleView[]> {
@@ -25,20 +25,25 @@ export async function recomputeStatusLevels(
   context: ServiceContext,
   userId?: string,
 ): Promise<void> {
-  const changedUsers = await selectRows<Pick<User, 'id' | 'statusLevel' | 'accountState'>>(
-    `UPDATE users u SET status_level = rule.level
-     FROM (
-       SELECT level, int4range(min_confirmed, lead(min_confirmed) OVER (ORDER BY min_confirmed)) AS counts
-       FROM status_rules
-     ) rule
-     WHERE rule.counts @> u.confirmed_count AND u.status_level <> rule.level
-       AND ($userId::uuid IS NULL OR u.id = $userId)
-     RETURNING u.id, u.status_level AS "statusLevel", u.account_state AS "accountState"`,
+  const changes = await selectRows<{ statusLevel: StatusLevel; activeUserIds: string[] }>(
+    `WITH changed_users AS (
+       UPDATE users u SET status_level = rule.level
+       FROM (
+         SELECT level, int4range(min_confirmed, lead(min_confirmed) OVER (ORDER BY min_confirmed)) AS counts
+         FROM status_rules
+       ) rule
+       WHERE rule.counts @> u.confirmed_count AND u.status_level <> rule.level
+         AND ($userId::uuid IS NULL OR u.id = $userId)
+       RETURNING u.id, u.status_level, u.account_state)
+     SELECT status_level AS "statusLevel", array_agg(id) AS "activeUserIds"
+     FROM changed_users WHERE account_state = 'active' GROUP BY status_level`,
     { userId },
   );
-  for (const { id, statusLevel, accountState } of changedUsers) {
-    if (accountState !== 'active') continue;
-    await createNotification(context, id, { type: 'status_level_changed', statusLevel });
+  for (const { statusLevel, activeUserIds } of changes) {
+    await createNotifications(context, activeUserIds, {
+      type: 'status_level_changed',
+      statusLevel,
+    });
   }
 }
 
@@ -62,6 +67,7 @@ export function updateStatusRules(
   assertAscendingThresholds(rules);
   return runInTransaction(async () => {
     // Without these locks, a concurrent approval could derive its level from the previous rules.
+    // A payout batch also locks in id order, so the two cannot deadlock.
     await User.findAll({
       attributes: ['id'],
       where: { role: 'installer' },

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { selectOptionalRow } from '../../database/queries.js';
+import { selectRow, selectRows } from '../../database/queries.js';
 import { runAfterCommit } from '../../database/transactions.js';
 import { SEND_PUSH_TASK } from '../../jobs/sendPush.js';
 import type { NotificationView } from '../../schemas/notifications.js';
@@ -7,43 +6,58 @@ import { getRegionRoom, getUserRoom } from '../../sockets/rooms.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { describeNotification, type NotificationEvent } from './describeNotification.js';
 
-/** Inserts the row and its push job in one statement. Returns null for a deleted account. */
-async function insertNotification(
+/** Inserts a row and a push job for each row of `recipientsSql`, in one statement. */
+function createInsertStatement(recipientsSql: string): string {
+  return `
+    WITH inserted AS (
+      INSERT INTO notifications (id, user_id, region_id, type, ref_id, title, body, created_at)
+      SELECT gen_random_uuid(), user_id, region_id, $type, $refId::uuid, $title, $body, $createdAt::timestamptz
+      FROM (${recipientsSql}) recipients (user_id, region_id)
+      RETURNING id, user_id)
+    SELECT inserted.id, user_id AS "userId"
+    FROM inserted, graphile_worker.add_job('${SEND_PUSH_TASK}', json_build_object('notificationId', inserted.id))`;
+}
+
+function createContent(
   context: ServiceContext,
-  recipient: { userId: string | null; regionId: string | null },
   event: NotificationEvent,
-): Promise<NotificationView | null> {
-  const notification = {
-    id: randomUUID(),
+): Omit<NotificationView, 'id'> {
+  return {
     type: event.type,
     refId: 'refId' in event ? event.refId : null,
     ...describeNotification(event),
     readAt: null,
     createdAt: context.clock.getTime(),
   };
-  const job = await selectOptionalRow(
-    `WITH inserted AS (
-       INSERT INTO notifications (id, user_id, region_id, type, ref_id, title, body, created_at)
-       SELECT $id::uuid, $userId::uuid, $regionId, $type, $refId::uuid, $title, $body, $createdAt::timestamptz
-       WHERE NOT EXISTS (SELECT FROM users WHERE id = $userId AND account_state = 'deleted')
-       RETURNING id)
-     SELECT graphile_worker.add_job($taskName, json_build_object('notificationId', id)) FROM inserted`,
-    { ...notification, ...recipient, taskName: SEND_PUSH_TASK },
+}
+
+/** `createNotification` for any number of installers. Skips deleted accounts. */
+export async function createNotifications(
+  context: ServiceContext,
+  userIds: string[],
+  event: NotificationEvent,
+): Promise<void> {
+  const content = createContent(context, event);
+  const rows = await selectRows<{ id: string; userId: string }>(
+    createInsertStatement(
+      "SELECT id, NULL FROM users WHERE id = ANY($userIds::uuid[]) AND account_state <> 'deleted'",
+    ),
+    { ...content, userIds },
   );
-  return job ? notification : null;
+  runAfterCommit(() => {
+    for (const { id, userId } of rows) {
+      context.socketServer.to(getUserRoom(userId)).emit('notification:created', { id, ...content });
+    }
+  });
 }
 
 /** Call inside the transaction that caused `event`: a rollback then notifies nobody. */
-export async function createNotification(
+export function createNotification(
   context: ServiceContext,
   userId: string,
   event: NotificationEvent,
 ): Promise<void> {
-  const notification = await insertNotification(context, { userId, regionId: null }, event);
-  if (!notification) return;
-  runAfterCommit(() =>
-    context.socketServer.to(getUserRoom(userId)).emit('notification:created', notification),
-  );
+  return createNotifications(context, [userId], event);
 }
 
 /** `createNotification` for a region's active installers. The open app of `silentUserId` shows no banner. */
@@ -52,10 +66,13 @@ export async function createRegionNotification(
   { regionId, silentUserId }: { regionId: string; silentUserId: string | null },
   event: NotificationEvent,
 ): Promise<void> {
-  const notification = await insertNotification(context, { userId: null, regionId }, event);
-  if (!notification) return;
+  const content = createContent(context, event);
+  const { id } = await selectRow<{ id: string }>(
+    createInsertStatement('SELECT NULL::uuid, $regionId::text'),
+    { ...content, regionId },
+  );
   const sockets = context.socketServer
     .to(getRegionRoom(regionId))
     .except(silentUserId ? getUserRoom(silentUserId) : []);
-  runAfterCommit(() => sockets.emit('notification:created', notification));
+  runAfterCommit(() => sockets.emit('notification:created', { id, ...content }));
 }
