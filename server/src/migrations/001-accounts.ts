@@ -1,6 +1,13 @@
 export const accountsSql = `
   CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
+  -- The SQL equivalent of normalizeSearchText. In a database with the C locale, lower() ignores Cyrillic.
+  CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
+    SELECT regexp_replace(
+      translate(lower(value), 'АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЎҚҒҲ', 'абвгдеёжзийклмнопрстуфхцчшщъыьэюяўқғҳ'),
+      '[\`‘’ʻʼ]', '''', 'g')
+  $$;
+
   CREATE TABLE regions (
     id text PRIMARY KEY,
     name_uz text NOT NULL

@@ -16,11 +16,6 @@ export function normalizeSearchText(text: string): string {
     .replace(/\s+/g, ' ');
 }
 
-/** The SQL equivalent of `normalizeSearchText`, for small tables without a search column. */
-export function createSearchExpression(column: string): string {
-  return `regexp_replace(lower(${column}), '[\`‘’ʻʼ]', '''', 'g')`;
-}
-
 function createSubstringPattern(text: string): string | null {
   return text === '' ? null : `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }

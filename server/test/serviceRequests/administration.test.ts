@@ -151,6 +151,14 @@ it.each([
   expect((await getBody(admin, '/admin/service-requests', query)).items).toMatchObject([{ id }]);
 });
 
+it('ignores the case of a Cyrillic customer name', async () => {
+  const { id } = await createOpenRequest(admin, { customerName: 'Ғайрат Қодиров' });
+
+  const { items } = await getBody(admin, '/admin/service-requests', { search: 'ғайрат ҚОДИРОВ' });
+
+  expect(items).toMatchObject([{ id }]);
+});
+
 it('finds a request by its number', async () => {
   await createOpenRequest(admin);
   const { id, number } = await createOpenRequest(admin);

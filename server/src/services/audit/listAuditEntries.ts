@@ -2,7 +2,7 @@ import { selectPage } from '../../database/pagination.js';
 import { selectRow } from '../../database/queries.js';
 import type { AuditEntryQuery, AuditEntryView } from '../../schemas/auditEntries.js';
 import type { Page } from '../../schemas/pagination.js';
-import { createSearchExpression, createSearchPatterns } from '../../text/search.js';
+import { createSearchPatterns } from '../../text/search.js';
 import { normalizeSerial } from '../../text/serial.js';
 import { getDayEnd, getDayStart } from '../../time/tashkent.js';
 import { USER_SEARCH_CONDITION } from '../accounts/installerQueries.js';
@@ -40,7 +40,7 @@ function findMatchingIds(search: string): Promise<MatchingIds> {
          UNION ALL SELECT id FROM (
            SELECT id, model_name FROM products UNION ALL SELECT id, title FROM promos
            UNION ALL SELECT id, name FROM gifts UNION ALL SELECT id, title FROM news_items
-         ) records (id, name) WHERE ${createSearchExpression('name')} LIKE $textPattern
+         ) records (id, name) WHERE normalize_search_text(name) LIKE $textPattern
        ) AS "targetIds"`,
     {
       ...createSearchPatterns(search),

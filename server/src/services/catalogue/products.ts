@@ -5,7 +5,7 @@ import { ApiError, requireRecord } from '../../errors/ApiError.js';
 import { Product } from '../../models/Product.js';
 import type { Page } from '../../schemas/pagination.js';
 import type { ProductInput, ProductQuery, ProductView } from '../../schemas/products.js';
-import { createSearchExpression, createSearchPatterns } from '../../text/search.js';
+import { createSearchPatterns } from '../../text/search.js';
 import { describeChanges } from '../audit/describeChanges.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import type { ServiceContext } from '../ServiceContext.js';
@@ -28,7 +28,7 @@ export function listProducts(query: ProductQuery): Promise<Page<ProductView>> {
       where: `($series::text IS NULL OR series = $series)
         AND ($state::text IS NULL OR active = ($state = 'active'))
         AND ($textPattern::text IS NULL OR serial_prefix LIKE $serialPattern
-          OR ${createSearchExpression('model_name')} LIKE $textPattern)`,
+          OR normalize_search_text(model_name) LIKE $textPattern)`,
       parameters: { series, state, ...createSearchPatterns(search) },
       sortColumns: ['created_at', 'id'],
       direction: 'DESC',

@@ -3,7 +3,7 @@ import { selectOptionalRow, selectRows } from '../../database/queries.js';
 import { requireRecord } from '../../errors/ApiError.js';
 import type { Page } from '../../schemas/pagination.js';
 import type { PromoQuery, PromoView } from '../../schemas/promos.js';
-import { createSearchExpression, createSearchPatterns } from '../../text/search.js';
+import { createSearchPatterns } from '../../text/search.js';
 import type { ServiceContext } from '../ServiceContext.js';
 
 const PROMO_STATE = `CASE WHEN starts_at > $time THEN 'scheduled'
@@ -41,7 +41,7 @@ export function listPromos(context: ServiceContext, query: PromoQuery): Promise<
     {
       select: SELECT_PROMOS,
       where: `($state::text IS NULL OR ${PROMO_STATE} = $state)
-        AND ($textPattern::text IS NULL OR ${createSearchExpression('title')} LIKE $textPattern)`,
+        AND ($textPattern::text IS NULL OR normalize_search_text(title) LIKE $textPattern)`,
       parameters: { state, time: context.clock.getTime(), ...createSearchPatterns(search) },
       sortColumns: ['ends_at', 'id'],
       direction: 'DESC',

@@ -2,7 +2,7 @@ import { selectPage } from '../../database/pagination.js';
 import { selectRows } from '../../database/queries.js';
 import type { GiftQuery, GiftView } from '../../schemas/gifts.js';
 import type { Page } from '../../schemas/pagination.js';
-import { createSearchExpression, createSearchPatterns } from '../../text/search.js';
+import { createSearchPatterns } from '../../text/search.js';
 import { FILE_URL_PREFIX } from '../files/fileAddresses.js';
 
 /** Reads the `gifts` row aliased `g`. */
@@ -23,7 +23,7 @@ export function listGifts(query: GiftQuery): Promise<Page<GiftView>> {
     {
       select: SELECT_GIFTS,
       where: `($state::text IS NULL OR active = ($state = 'active'))
-        AND ($textPattern::text IS NULL OR ${createSearchExpression('name')} LIKE $textPattern)`,
+        AND ($textPattern::text IS NULL OR normalize_search_text(name) LIKE $textPattern)`,
       parameters: { state: query.state, ...createSearchPatterns(query.search) },
       sortColumns: ['created_at', 'id'],
       direction: 'DESC',

@@ -9,7 +9,7 @@ import type {
   NewsSummary,
 } from '../../schemas/news.js';
 import type { Page, PageQuery } from '../../schemas/pagination.js';
-import { createSearchExpression, createSearchPatterns } from '../../text/search.js';
+import { createSearchPatterns } from '../../text/search.js';
 import { FILE_URL_PREFIX } from '../files/fileAddresses.js';
 
 const NEWS_STATE = `CASE WHEN published_at IS NULL THEN 'draft' ELSE 'published' END`;
@@ -47,7 +47,7 @@ export function listNews(query: NewsQuery): Promise<Page<AdminNewsSummary>> {
     {
       select: SELECT_SUMMARIES,
       where: `($state::text IS NULL OR ${NEWS_STATE} = $state)
-        AND ($textPattern::text IS NULL OR ${createSearchExpression('title')} LIKE $textPattern)`,
+        AND ($textPattern::text IS NULL OR normalize_search_text(title) LIKE $textPattern)`,
       parameters: { state: query.state, ...createSearchPatterns(query.search) },
       sortColumns: ['created_at', 'id'],
       direction: 'DESC',
