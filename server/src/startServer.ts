@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createPool } from './database/createPool.js';
+import { StartupError } from './errors/StartupError.js';
 import type { ServiceContext } from './services/ServiceContext.js';
 import { acceptConnections } from './sockets/acceptConnections.js';
 import { createSocketServer } from './sockets/createSocketServer.js';
@@ -22,6 +23,17 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+async function listenOnPort(httpServer: Server, port: number): Promise<void> {
+  try {
+    await once(httpServer.listen(port), 'listening');
+  } catch (error) {
+    if (!(error instanceof Error && 'code' in error && error.code === 'EADDRINUSE')) throw error;
+    throw new StartupError(
+      `Port ${port} is already in use: stop the process that uses it, or set PORT`,
+    );
+  }
+}
+
 /** Serves the HTTP API and Socket.IO on one port. `connectDatabase` must have run. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { port, databaseUrl, dependencies, createApp } = options;
@@ -32,7 +44,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const httpServer = createServer(createApp(context));
   socketServer.attach(httpServer);
   acceptConnections(context);
-  await once(httpServer.listen(port), 'listening');
+  await listenOnPort(httpServer, port);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
