@@ -1,11 +1,9 @@
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from '../time/durations.js';
+
 export interface RateLimit {
   maxCount: number;
   windowSeconds: number;
 }
-
-const MINUTE_SECONDS = 60;
-const HOUR_SECONDS = 60 * MINUTE_SECONDS;
-const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 export const SMS_RESEND_INTERVAL_SECONDS = 60;
 

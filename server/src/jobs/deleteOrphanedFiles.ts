@@ -3,9 +3,10 @@ import { findFileId } from '../services/files/fileAddresses.js';
 import { deletePhotoContent } from '../services/files/photoStorage.js';
 import type { ServiceContext } from '../services/ServiceContext.js';
 import { addSeconds } from '../time/Clock.js';
+import { DAY_SECONDS } from '../time/durations.js';
 
 /** An uploaded chat image can wait this long in the outbox of a phone without signal. */
-const GRACE_PERIOD_SECONDS = 7 * 24 * 60 * 60;
+const GRACE_PERIOD_SECONDS = 7 * DAY_SECONDS;
 
 /** Chat, gift and news images are uploaded before the record that uses them, which may never follow. */
 async function deleteUnusedUploads(context: ServiceContext, cutoffTime: Date): Promise<void> {

@@ -1,3 +1,4 @@
+import { accountDeletionRoutes } from './accountDeletion.js';
 import { adminAdministratorRoutes } from './admin/administrators.js';
 import { adminAuditEntryRoutes } from './admin/auditEntries.js';
 import { adminAuthRoutes } from './admin/auth.js';
@@ -41,6 +42,7 @@ export const API_ROUTES: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...meRoutes,
+  ...accountDeletionRoutes,
   ...regionRoutes,
   ...catalogueRoutes,
   ...installationRoutes,

@@ -1,7 +1,6 @@
 import { profileInputSchema, userSchema } from '../schemas/users.js';
 import { getInstaller } from '../services/accounts/installerQueries.js';
 import { updateProfile } from '../services/accounts/profile.js';
-import { accountDeletionRoutes } from './accountDeletion.js';
 import { defineRoute } from './defineRoute.js';
 
 export const meRoutes = [
@@ -24,5 +23,4 @@ export const meRoutes = [
     response: userSchema,
     handler: ({ session, body }) => updateProfile(session.user.id, body),
   }),
-  ...accountDeletionRoutes,
 ];

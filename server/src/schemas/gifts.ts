@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { MAX_NOTE_LENGTH } from '../config/limits.js';
+import { MAX_GIFT_STOCK, MAX_NOTE_LENGTH } from '../config/limits.js';
 import { amountSchema, createTextSchema, nameSchema, searchSchema } from './fields.js';
 import { fileUrlSchema } from './files.js';
 import { pageQuerySchema } from './pagination.js';
-
-const MAX_GIFT_STOCK = 1_000_000;
 
 const stockSchema = z.int().min(0).max(MAX_GIFT_STOCK);
 

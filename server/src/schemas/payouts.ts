@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MAX_PAGE_SIZE } from '../config/limits.js';
+import { MAX_NAME_LENGTH, MAX_PAYOUT_BATCH_SIZE } from '../config/limits.js';
 import { PAYOUT_STATES } from '../models/PayoutRequest.js';
 import { cardSchema } from './cards.js';
 import { accountStateSchema } from './enums.js';
@@ -73,7 +73,7 @@ export const payoutSelectionSchema = z
     payoutIds: z
       .array(idSchema)
       .min(1)
-      .max(MAX_PAGE_SIZE)
+      .max(MAX_PAYOUT_BATCH_SIZE)
       .refine((ids) => new Set(ids).size === ids.length, 'must not contain duplicates'),
   })
   .meta({ id: 'PayoutSelection' });

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { MAX_BONUS_PCT } from '../config/limits.js';
+import { MAX_BONUS_PCT, MAX_STATUS_THRESHOLD } from '../config/limits.js';
 import { statusLevelSchema } from './enums.js';
 
 export const statusRuleSchema = z
   .object({
     level: statusLevelSchema,
-    minConfirmed: z.int().min(0).max(1_000_000),
+    minConfirmed: z.int().min(0).max(MAX_STATUS_THRESHOLD),
     bonusMultiplierPct: z.int().min(0).max(MAX_BONUS_PCT),
   })
   .meta({ id: 'StatusRule' });

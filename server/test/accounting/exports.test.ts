@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { sequelize } from '../../src/database/sequelize.js';
 import {
@@ -98,4 +99,10 @@ it('refuses to export 20 001 installations', async () => {
   );
 
   expect(describeError(await admin.api.get(INSTALLATION_PATH))).toBe('422 export_too_large');
+});
+
+it('refuses to export the installations of an unknown installer', async () => {
+  const response = await admin.api.get(INSTALLATION_PATH).query({ userId: randomUUID() });
+
+  expect(describeError(response)).toBe('404 not_found');
 });

@@ -6,13 +6,12 @@ import { Session } from '../../models/Session.js';
 import type { User, UserRole } from '../../models/User.js';
 import { getSessionRoom, getUserRoom } from '../../sockets/rooms.js';
 import { addSeconds } from '../../time/Clock.js';
+import { DAY_SECONDS, HOUR_SECONDS } from '../../time/durations.js';
 import type { ServiceContext } from '../ServiceContext.js';
-
-const HOUR_SECONDS = 60 * 60;
 
 /** An installer's lifetime counts from the last use, an administrator's from sign-in. */
 export const SESSION_TTL_SECONDS: Record<UserRole, number> = {
-  installer: 90 * 24 * HOUR_SECONDS,
+  installer: 90 * DAY_SECONDS,
   admin: 12 * HOUR_SECONDS,
 };
 

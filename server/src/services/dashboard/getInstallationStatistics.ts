@@ -6,9 +6,9 @@ import type {
   InstallationTotals,
 } from '../../schemas/dashboard.js';
 import { addSeconds } from '../../time/Clock.js';
+import { DAY_SECONDS } from '../../time/durations.js';
 import { getTashkentDay, getTashkentMonth } from '../../time/tashkent.js';
 
-const DAY_SECONDS = 24 * 60 * 60;
 const DAY_COUNT_BY_PERIOD = { week: 7, month: 30 };
 const YEAR_MONTH_COUNT = 12;
 

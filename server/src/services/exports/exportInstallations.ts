@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { MAX_EXPORTED_INSTALLATION_COUNT } from '../../config/limits.js';
 import type { InstallationState } from '../../models/Installation.js';
 import type {
   AdminInstallation,
@@ -6,11 +7,12 @@ import type {
 } from '../../schemas/adminInstallations.js';
 import type { Download } from '../../schemas/responses.js';
 import { getTashkentDay } from '../../time/tashkent.js';
+import { getInstaller } from '../accounts/installerQueries.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { listAdminInstallations } from '../installations/adminInstallationQueries.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { createSpreadsheet, type SpreadsheetColumn } from '../spreadsheets/createSpreadsheet.js';
-import { MAX_INSTALLATION_ROW_COUNT, requireAllItems } from './exportLimits.js';
+import { requireAllItems } from './exportLimits.js';
 import { formatInstallerName } from './formatInstallerName.js';
 
 const STATE_LABELS: Record<InstallationState, string> = {
@@ -40,13 +42,18 @@ export async function exportInstallations(
   actorId: string,
   filter: z.output<typeof installationFilterSchema>,
 ): Promise<Download> {
+  const installer = filter.userId ? await getInstaller(filter.userId) : undefined;
   const rows = requireAllItems(
-    await listAdminInstallations({ ...filter, order: 'newest', limit: MAX_INSTALLATION_ROW_COUNT }),
+    await listAdminInstallations({
+      ...filter,
+      order: 'newest',
+      limit: MAX_EXPORTED_INSTALLATION_COUNT,
+    }),
   );
   await recordAuditEntry(context, {
     actorId,
     action: 'installation.export',
-    installerId: filter.userId,
+    installerId: installer?.id,
     // The search text can be a name or phone, which account deletion could not erase here.
     newValues: { ...filter, search: undefined, userId: undefined, rowCount: rows.length },
   });

@@ -1,10 +1,6 @@
 import { ApiError } from '../../errors/ApiError.js';
 import type { Page } from '../../schemas/pagination.js';
 
-/** A workbook is built in memory; these limits keep the process below 500 MB. */
-export const MAX_INSTALLATION_ROW_COUNT = 20_000;
-export const MAX_STATEMENT_ROW_COUNT = 55_000;
-
 export function createRowLimitError(maxRowCount: number): ApiError {
   return new ApiError('export_too_large', `Export exceeds ${maxRowCount} rows`);
 }

@@ -1,10 +1,11 @@
+import { MAX_EXPORTED_STATEMENT_COUNT } from '../../config/limits.js';
 import type { Download } from '../../schemas/responses.js';
 import type { Statement, StatementFilter } from '../../schemas/statements.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { createSpreadsheet, type SpreadsheetColumn } from '../spreadsheets/createSpreadsheet.js';
 import { countStatements, listStatements } from '../statements/statementQueries.js';
-import { createRowLimitError, MAX_STATEMENT_ROW_COUNT, requireAllItems } from './exportLimits.js';
+import { createRowLimitError, requireAllItems } from './exportLimits.js';
 import { formatInstallerName } from './formatInstallerName.js';
 
 const COLUMNS: SpreadsheetColumn<Statement>[] = [
@@ -28,7 +29,7 @@ export async function exportStatements(
   actorId: string,
   filter: StatementFilter,
 ): Promise<Download> {
-  const limit = MAX_STATEMENT_ROW_COUNT;
+  const limit = MAX_EXPORTED_STATEMENT_COUNT;
   // Counting takes milliseconds, whereas listing sums the ledger of every installer.
   if ((await countStatements(filter)) > limit) throw createRowLimitError(limit);
   const rows = requireAllItems(await listStatements({ ...filter, limit }));

@@ -3,6 +3,7 @@ import { selectRow, selectRows } from '../../database/queries.js';
 import type { Installation } from '../../models/Installation.js';
 import { PhotoHash } from '../../models/PhotoHash.js';
 import { addSeconds } from '../../time/Clock.js';
+import { DAY_SECONDS } from '../../time/durations.js';
 import type { StoredPhoto } from '../files/photoStorage.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import {
@@ -15,7 +16,7 @@ import {
   type PerceptualHashes,
 } from './perceptualHash.js';
 
-const COMPARISON_PERIOD_SECONDS = 90 * 24 * 60 * 60;
+const COMPARISON_PERIOD_SECONDS = 90 * DAY_SECONDS;
 
 interface PhotoSearch {
   userId: string;

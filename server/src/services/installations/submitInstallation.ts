@@ -1,3 +1,4 @@
+import { MAX_OFFLINE_SECONDS } from '../../config/limits.js';
 import { isUniqueViolation } from '../../database/queries.js';
 import { runInTransaction } from '../../database/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
@@ -17,8 +18,6 @@ import { assertSameRequest } from '../idempotency/assertSameRequest.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { addWalletTx } from '../wallet/ledger.js';
 import { getInstallation } from './installationQueries.js';
-
-const MAX_OFFLINE_SECONDS = 7 * 24 * 60 * 60;
 
 /** The phone's clock is trusted only within the offline period before receipt. */
 function resolveSubmittedAt(reportedAt: Date | undefined, receivedAt: Date): Date {

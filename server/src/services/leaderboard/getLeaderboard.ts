@@ -1,10 +1,9 @@
+import { MAX_LEADERBOARD_ENTRY_COUNT } from '../../config/limits.js';
 import { selectRow } from '../../database/queries.js';
 import type { Leaderboard, LeaderboardQuery } from '../../schemas/leaderboard.js';
 import { getTashkentMonth } from '../../time/tashkent.js';
 import type { SessionUser } from '../auth/sessions.js';
 import type { ServiceContext } from '../ServiceContext.js';
-
-const TOP_ENTRY_COUNT = 50;
 
 // A subquery reads each name by primary key; a join could be planned as a scan of users.
 const ENTRY_COLUMNS = `user_id AS "userId", $scope::text AS scope, $period::text AS period, count,
@@ -15,7 +14,7 @@ const SELECT_LEADERBOARD = `
   WITH top_counters AS (
     SELECT user_id, count FROM leaderboard_counters
     WHERE period = $period AND is_active AND count > 0 AND ($area = 'country' OR region_id = $area)
-    ORDER BY count DESC, user_id LIMIT ${TOP_ENTRY_COUNT}
+    ORDER BY count DESC, user_id LIMIT ${MAX_LEADERBOARD_ENTRY_COUNT}
   ), top_entries AS (
     SELECT ${ENTRY_COLUMNS}, rank() OVER (ORDER BY count DESC) FROM top_counters
   ), own_counter AS (
