@@ -11,8 +11,9 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return databaseUrl.replace(DATABASE_NAME_PATTERN, databaseName);
 }
 
-async function runMaintenanceQuery(databaseUrl: string, sql: string): Promise<pg.QueryResult> {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
+/** Runs `sql` on a connection of its own. */
+export async function runQuery(databaseUrl: string, sql: string): Promise<pg.QueryResult> {
+  const client = new pg.Client(databaseUrl);
   try {
     await client.connect();
     return await client.query(sql);
@@ -22,6 +23,10 @@ async function runMaintenanceQuery(databaseUrl: string, sql: string): Promise<pg
   } finally {
     await client.end();
   }
+}
+
+function runMaintenanceQuery(databaseUrl: string, sql: string): Promise<pg.QueryResult> {
+  return runQuery(replaceDatabaseName(databaseUrl, 'postgres'), sql);
 }
 
 export async function createDatabaseIfMissing(

@@ -11,10 +11,9 @@ import { startServer } from '../src/startServer.js';
 import { stopOnSignal } from '../src/stopOnSignal.js';
 import { systemClock } from '../src/time/Clock.js';
 import { createDevApp } from './createDevApp.js';
-import { createDatabaseIfMissing } from './databaseManagement.js';
 import { loadDemoData } from './demo/loadDemoData.js';
-import { settleNotifications } from './demo/settleNotifications.js';
 import { DEV_CONFIG } from './devConfig.js';
+import { prepareDevDatabase, runWithLoadMarker } from './devDatabase.js';
 import { FakePushGateway } from './FakePushGateway.js';
 import { FakeSmsGateway } from './FakeSmsGateway.js';
 import logins from './logins.json' with { type: 'json' };
@@ -35,7 +34,7 @@ ${logins.installers.map(({ phone, description }) => `  ${phone}  ${description}`
 
 await runEntryPoint(async () => {
   const { DATABASE_URL, PORT } = parseEnvironment(baseEnvironmentSchema);
-  await createDatabaseIfMissing(DATABASE_URL);
+  await prepareDevDatabase(DATABASE_URL);
   await connectDatabase(DATABASE_URL);
   await migrateDatabase(DATABASE_URL);
 
@@ -51,8 +50,7 @@ await runEntryPoint(async () => {
     fileStorage: new DirectoryFileStorage(getUploadDirectory(DATABASE_URL)),
   };
   if ((await User.count()) === 0) {
-    await loadDemoData(dependencies);
-    await settleNotifications();
+    await runWithLoadMarker(DATABASE_URL, () => loadDemoData(dependencies));
   }
 
   const server = await startServer({

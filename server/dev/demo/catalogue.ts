@@ -4,8 +4,8 @@ import { promoInputSchema } from '../../src/schemas/promos.js';
 import { createProduct } from '../../src/services/catalogue/products.js';
 import { createPromo } from '../../src/services/catalogue/promos.js';
 import type { ServiceContext } from '../../src/services/ServiceContext.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { addSeconds } from '../../src/time/Clock.js';
+import { DAY_SECONDS } from '../../src/time/durations.js';
 
 type ProductRow = [
   series: ProductInput['series'],
@@ -34,7 +34,7 @@ const PROMOS = [
 ];
 
 function getRelativeTimestamp(dayOffset: number): string {
-  return new Date(Date.now() + dayOffset * DAY_MS).toISOString();
+  return addSeconds(new Date(), dayOffset * DAY_SECONDS).toISOString();
 }
 
 export async function loadCatalogue(context: ServiceContext, adminId: string): Promise<Product[]> {

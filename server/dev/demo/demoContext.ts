@@ -1,9 +1,8 @@
 import type { Product } from '../../src/models/Product.js';
 import type { UserView } from '../../src/schemas/users.js';
 import type { ServiceContext } from '../../src/services/ServiceContext.js';
+import { DAY_SECONDS } from '../../src/time/durations.js';
 import { FakeClock } from '../FakeClock.js';
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 /** The records that every demo loader builds on. */
 export interface DemoContext {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { getCyclicItem } from './demoContext.js';
 import { getSeededFraction } from './getSeededFraction.js';
+import { BLUE, NAVY, ORANGE, RED, WHITE } from './palette.js';
 
 const TILE_SIZE = 80;
 const TILES_PER_SIDE = 9;
@@ -26,16 +27,16 @@ function drawHeater(seed: string): string {
   const y = 60 + getSeededFraction(`y:${seed}`) * 110;
   const scale = 2.1 + getSeededFraction(`scale:${seed}`) * 0.6;
   return `<g transform="translate(${x} ${y}) scale(${scale})">
-    <rect x="27" y="150" width="8" height="200" fill="#E5533D"/>
-    <rect x="65" y="150" width="8" height="200" fill="#3B82F6"/>
+    <rect x="27" y="150" width="8" height="200" fill="${RED}"/>
+    <rect x="65" y="150" width="8" height="200" fill="${BLUE}"/>
     <rect x="23" y="178" width="16" height="9" rx="2" fill="#94A3B8"/>
     <rect x="61" y="178" width="16" height="9" rx="2" fill="#94A3B8"/>
-    <rect x="4" y="5" width="100" height="160" rx="34" fill="#0B1E3F" fill-opacity="0.08"/>
-    <rect width="100" height="160" rx="34" fill="#FFFFFF"/>
+    <rect x="4" y="5" width="100" height="160" rx="34" fill="${NAVY}" fill-opacity="0.08"/>
+    <rect width="100" height="160" rx="34" fill="${WHITE}"/>
     <path d="M78 2.2A34 34 0 0 1 100 34v92a34 34 0 0 1-22 31.8z" fill="#E8EDF4"/>
-    <circle cx="50" cy="52" r="17" fill="#0B1E3F"/>
-    <path d="M50 52l8-8" stroke="#FF6B00" stroke-width="4.5" stroke-linecap="round"/>
-    <rect x="31" y="122" width="38" height="12" rx="6" fill="#FF6B00"/>
+    <circle cx="50" cy="52" r="17" fill="${NAVY}"/>
+    <path d="M50 52l8-8" stroke="${ORANGE}" stroke-width="4.5" stroke-linecap="round"/>
+    <rect x="31" y="122" width="38" height="12" rx="6" fill="${ORANGE}"/>
   </g>`;
 }
 

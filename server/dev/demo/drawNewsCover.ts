@@ -1,12 +1,8 @@
 import sharp from 'sharp';
+import { BLUE, GOLD, LIGHT_NAVY, NAVY, ORANGE, RED, WHITE } from './palette.js';
 
-const NAVY = '#0B1E3F';
-const LIGHT_NAVY = '#18335C';
-const ORANGE = '#FF6B00';
 const PEACH = '#FFE2CC';
-const GOLD = '#FCD34D';
 const GREEN = '#047857';
-const WHITE = '#FFFFFF';
 
 function positionShape(shape: string, x: number, y: number, scale = 1, degrees = 0): string {
   return `<g transform="translate(${x} ${y}) scale(${scale}) rotate(${degrees})">${shape}</g>`;
@@ -23,8 +19,8 @@ function drawBackground(fill: string, circleFill: string, sparkleFill: string): 
     ${positionShape(sparkle, 284, 128, 0.8)}${positionShape(sparkle, 266, 34, 0.5)}`;
 }
 
-const HEATER = `<path d="M-19 150v160" stroke="#E5533D" stroke-width="8"/>
-  <path d="M19 150v160" stroke="#3B82F6" stroke-width="8"/>
+const HEATER = `<path d="M-19 150v160" stroke="${RED}" stroke-width="8"/>
+  <path d="M19 150v160" stroke="${BLUE}" stroke-width="8"/>
   <rect x="-50" width="100" height="160" rx="34" fill="${WHITE}"/>
   <path d="M28 2.2A34 34 0 0 1 50 34v92a34 34 0 0 1-22 31.8z" fill="#E2E8F0"/>
   <circle cy="52" r="17" fill="${NAVY}"/><path d="M0 52l8-8" stroke="${ORANGE}" stroke-width="4.5"/>

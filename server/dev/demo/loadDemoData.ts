@@ -10,6 +10,7 @@ import { loadInstallations } from './installations.js';
 import { blockInstallers, loadInstallers } from './installers.js';
 import { loadNews } from './news.js';
 import { loadServiceRequests } from './serviceRequests.js';
+import { settleNotifications } from './settleNotifications.js';
 import { loadSpending } from './spending.js';
 
 const PROGRAM_AGE_DAYS = 200;
@@ -35,5 +36,6 @@ export async function loadDemoData(
   await Promise.all([loadFraudCases(demo), loadSpending(demo), loadNews(demo), loadChats(demo)]);
   await loadServiceRequests(demo);
   await blockInstallers(demo);
+  await settleNotifications();
   console.timeEnd('Loaded demo data');
 }
