@@ -90,10 +90,6 @@ export const installationsSql = `
     removed_counters leaderboard_counters[];
     added_counters leaderboard_counters[];
   BEGIN
-    -- A statement that empties both tables leaves nothing to decrement.
-    IF TG_OP = 'DELETE' AND NOT EXISTS (SELECT FROM leaderboard_histogram) THEN
-      RETURN NULL;
-    END IF;
     IF TG_OP <> 'INSERT' THEN
       removed_counters := ARRAY(SELECT old_counters::leaderboard_counters FROM old_counters);
     END IF;

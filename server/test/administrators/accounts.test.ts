@@ -2,9 +2,9 @@ import { expect, it } from 'vitest';
 import { User } from '../../src/models/User.js';
 import { ADMIN_PASSWORD, createAdmin, createInstaller } from '../support/factories/users.js';
 import { describeError, getBody } from '../support/requests.js';
+import { signIn } from '../support/signIn.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { signIn } from './signIn.js';
 
 setUpTestServer();
 

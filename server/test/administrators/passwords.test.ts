@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { ADMIN_PASSWORD, createAdmin } from '../support/factories/users.js';
 import { countStatuses, describeError, sendInParallel } from '../support/requests.js';
+import { signIn } from '../support/signIn.js';
 import { createApiClient, setUpTestServer } from '../support/testServer.js';
-import { signIn } from './signIn.js';
 
 setUpTestServer();
 

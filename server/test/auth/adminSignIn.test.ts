@@ -1,13 +1,10 @@
 import { expect, it } from 'vitest';
 import { ADMIN_PASSWORD, createAdmin } from '../support/factories/users.js';
 import { countStatuses, describeError, sendInParallel } from '../support/requests.js';
-import { createApiClient, setUpTestServer } from '../support/testServer.js';
+import { signIn } from '../support/signIn.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
-
-function signIn(phone, password) {
-  return createApiClient().post('/admin/auth/login').send({ phone, password });
-}
 
 it('sets an HttpOnly, SameSite=Strict cookie', async () => {
   const admin = await createAdmin();

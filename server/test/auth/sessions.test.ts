@@ -1,13 +1,11 @@
 import { expect, it } from 'vitest';
 import { Session } from '../../src/models/Session.js';
+import { DAY_SECONDS, HOUR_SECONDS } from '../../src/time/durations.js';
 import { createAdmin, createInstaller } from '../support/factories/users.js';
 import { describeError, getBody } from '../support/requests.js';
 import { createApiClient, server, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
-
-const HOUR_SECONDS = 60 * 60;
-const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 it('answers 401 without a session', async () => {
   expect(describeError(await createApiClient().get('/me'))).toBe('401 unauthenticated');

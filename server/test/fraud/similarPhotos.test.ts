@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { drawInstallationPhoto } from '../../dev/demo/drawInstallationPhoto.js';
 import { PhotoHash } from '../../src/models/PhotoHash.js';
 import { listSegmentNeighbors, SEGMENT_OFFSETS } from '../../src/services/fraud/perceptualHash.js';
+import { DAY_SECONDS } from '../../src/time/durations.js';
 import { createInstallation } from '../support/factories/installations.js';
 import { createAdmin, createInstaller } from '../support/factories/users.js';
 import { getBody, sendInParallel } from '../support/requests.js';
@@ -11,7 +12,6 @@ import { server, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
-const DAY_SECONDS = 24 * 60 * 60;
 const PHOTO = await drawInstallationPhoto('bathroom');
 const OTHER_PHOTO = await drawInstallationPhoto('kitchen');
 

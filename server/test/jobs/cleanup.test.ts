@@ -4,14 +4,13 @@ import { deleteExpiredRecords } from '../../src/jobs/deleteExpiredRecords.js';
 import { deleteOrphanedFiles } from '../../src/jobs/deleteOrphanedFiles.js';
 import { Session } from '../../src/models/Session.js';
 import { SmsCode } from '../../src/models/SmsCode.js';
+import { DAY_SECONDS } from '../../src/time/durations.js';
 import { createInstallation } from '../support/factories/installations.js';
 import { downloadFile, listUploadedFiles, SAMPLE_PHOTO } from '../support/factories/photos.js';
 import { createAdmin, createInstaller } from '../support/factories/users.js';
 import { createApiClient, server, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 describe('deleteExpiredRecords', () => {
   it.each([

@@ -1,5 +1,4 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { selectRows } from '../../src/database/queries.js';
 import { runInTransaction } from '../../src/database/transactions.js';
 import { Card } from '../../src/models/Card.js';
 import { eraseCards } from '../../src/services/cards/eraseCards.js';
@@ -14,7 +13,7 @@ import {
 } from '../support/factories/spending.js';
 import { createAdmin, createInstaller } from '../support/factories/users.js';
 import { countStatuses, describeError, getBody, sendInParallel } from '../support/requests.js';
-import { listTableNames } from '../support/testDatabase.js';
+import { dumpDatabase } from '../support/testDatabase.js';
 import { server, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -26,11 +25,6 @@ beforeEach(async () => {
   admin = await createAdmin();
   installer = await createFundedInstaller(admin, 200_000);
 });
-
-async function dumpDatabase() {
-  const statements = (await listTableNames()).map((name) => `SELECT t::text FROM ${name} t`);
-  return JSON.stringify(await selectRows(statements.join(' UNION ALL ')));
-}
 
 it.each([
   ['8600 0000 0000 1234', 'uzcard'],

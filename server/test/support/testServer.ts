@@ -1,9 +1,7 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { dropDatabase } from '../../dev/databaseManagement.js';
+import { beforeAll, beforeEach, inject } from 'vitest';
 import { DEV_CONFIG } from '../../dev/devConfig.js';
 import { FakeClock } from '../../dev/FakeClock.js';
 import { FakePushGateway } from '../../dev/FakePushGateway.js';
@@ -15,7 +13,7 @@ import {
   PRODUCTION_RATE_LIMITS,
   SMS_RESEND_INTERVAL_SECONDS,
 } from '../../src/config/rateLimits.js';
-import { connectDatabase, sequelize } from '../../src/database/sequelize.js';
+import { connectDatabase } from '../../src/database/sequelize.js';
 import { DirectoryFileStorage } from '../../src/gateways/DirectoryFileStorage.js';
 import { startServer } from '../../src/startServer.js';
 import { createTestDatabase, resetTestDatabase } from './testDatabase.js';
@@ -23,7 +21,7 @@ import { createTestDatabase, resetTestDatabase } from './testDatabase.js';
 /** Every test starts at 12:00 on 15 January 2027 in Tashkent. */
 const START_TIME = '2027-01-15T07:00:00Z';
 
-/** The running server of the current test file. `context` holds fresh fakes for each test. */
+/** The running server of the current worker. `context` holds fresh fakes for each test. */
 export const server = {
   context: undefined,
   origin: '',
@@ -48,26 +46,29 @@ function createTestDependencies() {
   };
 }
 
-/** Call once at the top of a test file: starts a server on its own database, emptied per test. */
-export function setUpTestServer() {
-  let runningServer;
+/** Runs until the worker exits. `setUpTestRun` then deletes its database and uploads. */
+async function startTestServer() {
+  server.databaseUrl = await createTestDatabase();
+  server.uploadDirectory = await mkdtemp(path.join(inject('temporaryDirectory'), 'uploads-'));
+  await connectDatabase(server.databaseUrl);
+  const { context, port } = await startServer({
+    port: 0,
+    databaseUrl: server.databaseUrl,
+    createApp,
+    dependencies: {
+      ...createTestDependencies(),
+      logger: createLogger('info', { write: (line) => server.logLines.push(line) }),
+      fileStorage: new DirectoryFileStorage(server.uploadDirectory),
+    },
+  });
+  server.context = context;
+  server.origin = `http://127.0.0.1:${port}`;
+}
 
+/** Call once at the top of a test file: each test starts with an empty database and no uploads. */
+export function setUpTestServer() {
   beforeAll(async () => {
-    server.databaseUrl = await createTestDatabase();
-    server.uploadDirectory = await mkdtemp(path.join(tmpdir(), 'mohir-usta-test-'));
-    await connectDatabase(server.databaseUrl);
-    runningServer = await startServer({
-      port: 0,
-      databaseUrl: server.databaseUrl,
-      createApp,
-      dependencies: {
-        ...createTestDependencies(),
-        logger: createLogger('info', { write: (line) => server.logLines.push(line) }),
-        fileStorage: new DirectoryFileStorage(server.uploadDirectory),
-      },
-    });
-    server.context = runningServer.context;
-    server.origin = `http://127.0.0.1:${runningServer.port}`;
+    if (!server.context) await startTestServer();
   });
 
   beforeEach(async () => {
@@ -76,13 +77,6 @@ export function setUpTestServer() {
     await resetTestDatabase();
     await rm(server.uploadDirectory, { recursive: true });
     await mkdir(server.uploadDirectory);
-  });
-
-  afterAll(async () => {
-    await runningServer.stop();
-    await sequelize.close();
-    await dropDatabase(server.databaseUrl);
-    await rm(server.uploadDirectory, { recursive: true });
   });
 }
 

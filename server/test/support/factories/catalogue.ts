@@ -10,7 +10,7 @@ export function buildProductInput(overrides = {}) {
   return {
     series: 'premium',
     modelName: 'Premium 80 L',
-    serialPrefix: `PR${productCount}`,
+    serialPrefix: `TEST${productCount}`,
     priceUzs: 3_000_000,
     baseBonusUzs: 100_000,
     active: true,
