@@ -1,5 +1,9 @@
+import { ApiError } from '../../errors/ApiError.js';
+
 /** Later columns are not read. */
 export const MAX_COLUMN_COUNT = 256;
+/** A spreadsheet saves its formatted empty rows too, up to this many. */
+const MAX_SHEET_ROW_COUNT = 1_048_576;
 const SAMPLE_ROW_COUNT = 100;
 
 export interface ImportRow {
@@ -12,6 +16,15 @@ export interface ImportSheet {
   name: string | null;
   /** Rows with content. */
   rows: AsyncGenerator<ImportRow>;
+}
+
+export function assertSheetRowCount(rowCount: number): void {
+  if (rowCount > MAX_SHEET_ROW_COUNT) {
+    throw new ApiError(
+      'import_too_many_rows',
+      `Row count including empty rows exceeds ${MAX_SHEET_ROW_COUNT}`,
+    );
+  }
 }
 
 export function hasContent(row: ImportRow): boolean {

@@ -54,7 +54,9 @@ function addRow(
 function addRowError(list: SerialList, error: ImportRowError): void {
   list.invalidCount += 1;
   if (list.rowErrors.length < MAX_ROW_ERROR_COUNT) {
-    list.rowErrors.push({ ...error, value: error.value.slice(0, MAX_ERROR_VALUE_LENGTH) });
+    // Without the copy, the slice would retain the whole cell in memory.
+    const value = structuredClone(error.value.slice(0, MAX_ERROR_VALUE_LENGTH));
+    list.rowErrors.push({ ...error, value });
   }
 }
 

@@ -1,30 +1,20 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
 import { ApiError } from '../../errors/ApiError.js';
 import { isSerialHeader, isSerialValue } from './cellValues.js';
 import {
+  assertSheetRowCount,
   hasContent,
   MAX_COLUMN_COUNT,
   readSampleRows,
   type ImportRow,
   type ImportSheet,
 } from './importSheet.js';
+import { splitIntoChunks } from './splitIntoChunks.js';
 
 /** In order of preference: a comma is also the decimal separator of `1,23E+15`. */
 const DELIMITERS = ['\t', ';', ',', '|'] as const;
-const CHUNK_BYTES = 16 * 1024;
 const MAX_RECORD_BYTES = 64 * 1024;
-/** A spreadsheet saves its formatted empty rows too, up to this row. */
-const MAX_SPREADSHEET_ROW_NUMBER = 1_048_576;
-
-/** Yields to the event loop between chunks, so that a large file does not delay other requests. */
-async function* splitIntoChunks(content: Buffer): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
-    yield content.subarray(offset, offset + CHUNK_BYTES);
-    await setImmediate();
-  }
-}
 
 function parseRecords(content: Buffer, delimiter: string): AsyncIterable<string[]> {
   return Readable.from(splitIntoChunks(content)).pipe(
@@ -45,12 +35,7 @@ async function* streamRows(content: Buffer, delimiter: string): AsyncGenerator<I
   try {
     for await (const record of parseRecords(content, delimiter)) {
       rowNumber += 1;
-      if (rowNumber > MAX_SPREADSHEET_ROW_NUMBER) {
-        throw new ApiError(
-          'import_too_many_rows',
-          `Row count including empty rows exceeds ${MAX_SPREADSHEET_ROW_NUMBER}`,
-        );
-      }
+      assertSheetRowCount(rowNumber);
       const row = { rowNumber, cells: record.map((cell) => cell.trim()) };
       if (hasContent(row)) yield row;
     }

@@ -1,86 +1,91 @@
 import path from 'node:path';
-import {
-  decodeXmlText,
-  getAttribute,
-  listElements,
-  streamElements,
-  type XmlElement,
-} from './xmlElements.js';
-import { listZipEntries, type ZipEntry } from './zipEntries.js';
+import { listWorkbookParts, type WorkbookPart } from './listWorkbookParts.js';
+import type { CellTables } from './readCellText.js';
+import { readSharedStrings } from './readSharedStrings.js';
+import { streamXmlElements, type ElementSelector, type XmlElement } from './streamXmlElements.js';
+import { assertWorkbookLimit } from './workbookLimits.js';
 
-/** For the parts that stay in memory, of which the shared strings are the largest. */
-const MAX_PART_BYTES = 64 * 1024 * 1024;
-
-export interface Workbook {
-  sheets: { name: string; entry: ZipEntry }[];
-  sharedStrings: string[];
-  /** By style index: the number of digits that a format such as `0000000000` pads to, or 0. */
-  paddedLengths: number[];
+interface Sheet {
+  name: string;
+  part: WorkbookPart;
 }
 
-async function readPart<Value>(
-  entry: ZipEntry | undefined,
-  localName: string,
+interface Relationship {
+  id: string | undefined;
+  type: string;
+  part: WorkbookPart | undefined;
+}
+
+async function readMetadata<Value>(
+  part: WorkbookPart | undefined,
+  selector: ElementSelector,
   parseElement: (element: XmlElement) => Value,
 ): Promise<Value[]> {
+  if (!part) return [];
+  assertWorkbookLimit('metadataBytes', part.byteCount);
   const values: Value[] = [];
-  if (!entry) return values;
-  for await (const element of streamElements(entry, localName, MAX_PART_BYTES)) {
-    values.push(parseElement(element));
-  }
+  for await (const element of streamXmlElements(part, selector)) values.push(parseElement(element));
   return values;
 }
 
-/** Joins the differently formatted runs of a string. */
-export function joinTextRuns({ content }: XmlElement): string {
-  return decodeXmlText(
-    listElements(content, 't')
-      .map((run) => run.content)
-      .join(''),
-  );
-}
-
-async function readPaddedLengths(styles: ZipEntry | undefined): Promise<number[]> {
-  const formatById = new Map(
-    await readPart(
-      styles,
-      'numFmt',
-      (format) => [getAttribute(format, 'numFmtId'), getAttribute(format, 'formatCode')] as const,
-    ),
-  );
-  const [cellStyles = []] = await readPart(styles, 'cellXfs', ({ content }) =>
-    listElements(content, 'xf'),
-  );
-  return cellStyles.map((style) => {
-    const format = formatById.get(getAttribute(style, 'numFmtId')) ?? '';
-    return /^0+$/.test(format) ? format.length : 0;
-  });
-}
-
-/** Reads everything but the sheets' rows. */
-export async function openWorkbook(content: Buffer): Promise<Workbook> {
-  const entryByPath = new Map(listZipEntries(content).map((entry) => [`/${entry.name}`, entry]));
-  const parts = await readPart(
-    entryByPath.get('/xl/_rels/workbook.xml.rels'),
-    'Relationship',
-    (relationship) => ({
-      id: getAttribute(relationship, 'Id'),
-      type: path.posix.basename(getAttribute(relationship, 'Type') ?? ''),
-      entry: entryByPath.get(path.posix.resolve('/xl', getAttribute(relationship, 'Target') ?? '')),
+function readRelationships(partByPath: Map<string, WorkbookPart>): Promise<Relationship[]> {
+  return readMetadata(
+    partByPath.get('/xl/_rels/workbook.xml.rels'),
+    ['Relationships', 'Relationship'],
+    ({ attributes }) => ({
+      id: attributes.Id,
+      type: path.posix.basename(attributes.Type ?? ''),
+      part: partByPath.get(path.posix.resolve('/xl', attributes.Target ?? '')),
     }),
   );
-  const sheets = await readPart(entryByPath.get('/xl/workbook.xml'), 'sheet', (sheet) => {
-    const name = getAttribute(sheet, 'name') ?? '';
-    const entry = parts.find(({ id }) => id === getAttribute(sheet, 'id'))?.entry;
-    if (!entry) throw new Error(`Archive has no entry for sheet ${name}`);
-    return { name, entry };
+}
+
+async function readSheetList(
+  workbookPart: WorkbookPart | undefined,
+  relationships: Relationship[],
+): Promise<Sheet[]> {
+  const partById = new Map(relationships.map(({ id, part }) => [id, part]));
+  const sheets = await readMetadata(workbookPart, ['sheets', 'sheet'], ({ attributes }) => {
+    const { name = '', id } = attributes;
+    const part = partById.get(id);
+    if (!part) throw new Error(`Archive has no entry for sheet ${name}`);
+    return { name, part };
   });
   if (sheets.length === 0) throw new Error('Archive has no xl/workbook.xml that lists a sheet');
 
-  const entryByType = new Map(parts.map(({ type, entry }) => [type, entry]));
+  const totalSheetBytes = sheets.reduce((total, { part }) => total + part.byteCount, 0);
+  assertWorkbookLimit('sheetCount', sheets.length);
+  assertWorkbookLimit('totalSheetBytes', totalSheetBytes);
+  return sheets;
+}
+
+async function readPaddedLengths(stylesPart: WorkbookPart | undefined): Promise<number[]> {
+  const lengthByFormatId = new Map(
+    await readMetadata(stylesPart, ['numFmts', 'numFmt'], ({ attributes }) => {
+      const { numFmtId, formatCode = '' } = attributes;
+      return [numFmtId, /^0+$/.test(formatCode) ? formatCode.length : 0] as const;
+    }),
+  );
+  return readMetadata(
+    stylesPart,
+    ['cellXfs', 'xf'],
+    ({ attributes }) => lengthByFormatId.get(attributes.numFmtId) ?? 0,
+  );
+}
+
+/** Reads everything but the sheets' rows. */
+export async function openWorkbook(
+  content: Buffer,
+): Promise<{ sheets: Sheet[]; tables: CellTables }> {
+  const partByPath = new Map((await listWorkbookParts(content)).map((part) => [part.path, part]));
+  const relationships = await readRelationships(partByPath);
+  const partByType = new Map(relationships.map(({ type, part }) => [type, part]));
+  const stringsPart = partByType.get('sharedStrings');
   return {
-    sheets,
-    sharedStrings: await readPart(entryByType.get('sharedStrings'), 'si', joinTextRuns),
-    paddedLengths: await readPaddedLengths(entryByType.get('styles')),
+    sheets: await readSheetList(partByPath.get('/xl/workbook.xml'), relationships),
+    tables: {
+      sharedStrings: stringsPart ? await readSharedStrings(stringsPart) : new Map(),
+      paddedLengths: await readPaddedLengths(partByType.get('styles')),
+    },
   };
 }

@@ -1,18 +1,16 @@
 import { ApiError } from '../../../errors/ApiError.js';
-import { hasContent, MAX_COLUMN_COUNT, type ImportRow, type ImportSheet } from '../importSheet.js';
-import { joinTextRuns, openWorkbook, type Workbook } from './openWorkbook.js';
 import {
-  decodeXmlText,
-  getAttribute,
-  listElements,
-  streamElements,
-  type XmlElement,
-} from './xmlElements.js';
-import type { ZipEntry } from './zipEntries.js';
-
-const MAX_SHEET_BYTES = 400 * 1024 * 1024;
-/** A spreadsheet keeps 15 significant digits of a number. */
-const MIN_ROUNDED_NUMBER = 1e15;
+  assertSheetRowCount,
+  hasContent,
+  MAX_COLUMN_COUNT,
+  type ImportRow,
+  type ImportSheet,
+} from '../importSheet.js';
+import type { WorkbookPart } from './listWorkbookParts.js';
+import { openWorkbook } from './openWorkbook.js';
+import { readCellText, type CellTables } from './readCellText.js';
+import { streamXmlElements, type XmlElement } from './streamXmlElements.js';
+import { assertWorkbookLimit } from './workbookLimits.js';
 
 function rethrowReadError(error: unknown): never {
   if (error instanceof ApiError) throw error;
@@ -25,44 +23,29 @@ function parseColumnIndex(cellReference: string): number {
   return letters.reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0) - 1;
 }
 
-/** A rounded number becomes scientific notation, as it does in a saved CSV file. */
-function formatNumber(value: number, paddedLength = 0): string {
-  if (value >= MIN_ROUNDED_NUMBER) return value.toExponential();
-  return String(value).padStart(paddedLength, '0');
-}
-
-function readCellText(cell: XmlElement, { sharedStrings, paddedLengths }: Workbook): string {
-  const type = getAttribute(cell, 't') ?? 'n';
-  if (type === 'inlineStr') return joinTextRuns(cell);
-  const value = listElements(cell.content, 'v')[0]?.content;
-  if (!value) return '';
-  if (type === 'n')
-    return formatNumber(Number(value), paddedLengths[Number(getAttribute(cell, 's') ?? 0)]);
-  if (type !== 's') return decodeXmlText(value);
-
-  const text = sharedStrings[Number(value)];
-  if (text === undefined) throw new Error(`Shared string ${value} does not exist`);
-  return text;
-}
-
-function readCells(row: XmlElement, workbook: Workbook): string[] {
+function readCells(row: XmlElement, tables: CellTables): string[] {
   const cells: string[] = [];
-  for (const cell of listElements(row.content, 'c')) {
-    const reference = getAttribute(cell, 'r');
+  for (const cell of row.children) {
+    const reference = cell.attributes.r;
     const columnIndex = reference ? parseColumnIndex(reference) : cells.length;
     if (columnIndex >= MAX_COLUMN_COUNT) break;
     while (cells.length < columnIndex) cells.push('');
-    cells.push(readCellText(cell, workbook).trim());
+    const text = readCellText(cell, tables);
+    assertWorkbookLimit('cellLength', text.length);
+    cells[columnIndex] = text.trim();
   }
   return cells;
 }
 
-async function* streamRows(entry: ZipEntry, workbook: Workbook): AsyncGenerator<ImportRow> {
+async function* streamRows(part: WorkbookPart, tables: CellTables): AsyncGenerator<ImportRow> {
+  let rowCount = 0;
   let rowNumber = 0;
   try {
-    for await (const element of streamElements(entry, 'row', MAX_SHEET_BYTES)) {
-      rowNumber = parseInt(getAttribute(element, 'r') ?? '', 10) || rowNumber + 1;
-      const row = { rowNumber, cells: readCells(element, workbook) };
+    for await (const element of streamXmlElements(part, ['sheetData', 'row'])) {
+      rowCount += 1;
+      assertSheetRowCount(rowCount);
+      rowNumber = parseInt(element.attributes.r ?? '', 10) || rowNumber + 1;
+      const row = { rowNumber, cells: readCells(element, tables) };
       if (hasContent(row)) yield row;
     }
   } catch (error) {
@@ -71,13 +54,14 @@ async function* streamRows(entry: ZipEntry, workbook: Workbook): AsyncGenerator<
 }
 
 /**
- * Streams the rows. read-excel-file parses a whole workbook in memory without yielding, which for a
- * 20 MB file takes about 500 MB and blocks every other request.
+ * Streams the rows through yauzl and saxen, because the XLSX libraries misread or exhaust memory:
+ * read-excel-file decompresses a whole archive outside any heap limit and drops the leading zeros
+ * of a number format, and ExcelJS's stream reader corrupts Cyrillic text at chunk boundaries.
  */
 export async function readXlsxSheets(content: Buffer): Promise<ImportSheet[]> {
-  const workbook = await openWorkbook(content).catch(rethrowReadError);
-  return workbook.sheets.map(({ name, entry }) => ({
-    name: workbook.sheets.length > 1 ? name : null,
-    rows: streamRows(entry, workbook),
+  const { sheets, tables } = await openWorkbook(content).catch(rethrowReadError);
+  return sheets.map(({ name, part }) => ({
+    name: sheets.length > 1 ? name : null,
+    rows: streamRows(part, tables),
   }));
 }
