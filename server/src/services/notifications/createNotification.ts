@@ -6,6 +6,10 @@ import { getRegionRoom, getUserRoom } from '../../sockets/rooms.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { describeNotification, type NotificationEvent } from './describeNotification.js';
 
+/** The task and payload of a `notifications` row's job. NULL selects the default of each option. */
+const PUSH_JOB_SPEC = `('${SEND_PUSH_TASK}', json_build_object('notificationId', id),
+  NULL, NULL, NULL, NULL, NULL, NULL)::graphile_worker.job_spec`;
+
 /** Inserts a row and a push job for each row of `recipientsSql`, in one statement. */
 function createInsertStatement(recipientsSql: string): string {
   return `
@@ -14,8 +18,9 @@ function createInsertStatement(recipientsSql: string): string {
       SELECT gen_random_uuid(), user_id, region_id, $type, $refId::uuid, $title, $body, $createdAt::timestamptz
       FROM (${recipientsSql}) recipients (user_id, region_id)
       RETURNING id, user_id)
-    SELECT inserted.id, user_id AS "userId"
-    FROM inserted, graphile_worker.add_job('${SEND_PUSH_TASK}', json_build_object('notificationId', inserted.id))`;
+    SELECT id, user_id AS "userId",
+      (SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(SELECT ${PUSH_JOB_SPEC} FROM inserted))) AS "jobCount"
+    FROM inserted`;
 }
 
 function createContent(
