@@ -1,6 +1,6 @@
 import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from '../time/durations.js';
 
-export interface RateLimit {
+interface RateLimit {
   maxCount: number;
   windowSeconds: number;
 }

@@ -2,7 +2,7 @@ import { normalizePhone } from './phone.js';
 import { normalizeSerial } from './serial.js';
 
 /** LIKE patterns for one search input. A null pattern matches no row. */
-export interface SearchPatterns {
+interface SearchPatterns {
   textPattern: string | null;
   phonePattern: string | null;
   serialPattern: string | null;

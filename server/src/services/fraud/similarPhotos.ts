@@ -32,7 +32,7 @@ interface PhotoMatch {
   distance: number;
 }
 
-export interface PhotoScan extends PhotoSearch {
+interface PhotoScan extends PhotoSearch {
   matches: PhotoMatch[];
   /** `matches` covers every hash up to this sequence number. */
   lastSequenceNumber: number;
