@@ -13,6 +13,7 @@ import type {
   Gift,
   GiftUpdate,
 } from './generated/types.gen';
+import { QUEUE_REFETCH_INTERVAL_MS } from './queues';
 import { useAction, type Action } from './useAction';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
@@ -33,8 +34,10 @@ export function useSaveGift(id: string | undefined): Action<GiftUpdate> {
 }
 
 export function useGiftOrders(filters: GiftOrderFilters): PagedQuery<AdminGiftOrder> {
-  return usePagedQuery(['giftOrders', filters], (cursor) =>
-    adminListGiftOrders({ query: { ...filters, cursor } }),
+  return usePagedQuery(
+    ['giftOrders', filters],
+    (cursor) => adminListGiftOrders({ query: { ...filters, cursor } }),
+    { refetchInterval: QUEUE_REFETCH_INTERVAL_MS },
   );
 }
 

@@ -13,14 +13,17 @@ import type {
   InstallerInput,
   User,
 } from './generated/types.gen';
+import { QUEUE_REFETCH_INTERVAL_MS } from './queues';
 import { useAction, type Action } from './useAction';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type InstallerFilters = NonNullable<AdminListInstallersData['query']>;
 
 export function useInstallers(filters: InstallerFilters): PagedQuery<User> {
-  return usePagedQuery(['installers', filters], (cursor) =>
-    adminListInstallers({ query: { ...filters, cursor } }),
+  return usePagedQuery(
+    ['installers', filters],
+    (cursor) => adminListInstallers({ query: { ...filters, cursor } }),
+    { refetchInterval: QUEUE_REFETCH_INTERVAL_MS },
   );
 }
 

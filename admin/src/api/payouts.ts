@@ -15,14 +15,17 @@ import type {
   PaymentInput,
   RevealedCard,
 } from './generated/types.gen';
+import { QUEUE_REFETCH_INTERVAL_MS } from './queues';
 import { useAction, type Action } from './useAction';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type PayoutFilters = NonNullable<AdminListPayoutsData['query']>;
 
 export function usePayouts(filters: PayoutFilters): PagedQuery<AdminPayout> {
-  return usePagedQuery(['payouts', filters], (cursor) =>
-    adminListPayouts({ query: { ...filters, cursor } }),
+  return usePagedQuery(
+    ['payouts', filters],
+    (cursor) => adminListPayouts({ query: { ...filters, cursor } }),
+    { refetchInterval: QUEUE_REFETCH_INTERVAL_MS },
   );
 }
 
@@ -31,6 +34,7 @@ export function usePayout(id: string): UseQueryResult<AdminPayout> {
   return useQuery({
     queryKey: ['payout', id],
     queryFn: async () => (await adminGetPayout({ path: { id } })).data,
+    refetchInterval: QUEUE_REFETCH_INTERVAL_MS,
     gcTime: 0,
   });
 }

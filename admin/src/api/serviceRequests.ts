@@ -24,8 +24,10 @@ export type ServiceRequestFilters = NonNullable<AdminListServiceRequestsData['qu
 export function useServiceRequests(
   filters: ServiceRequestFilters,
 ): PagedQuery<AdminServiceRequest> {
-  return usePagedQuery(['serviceRequests', filters], (cursor) =>
-    adminListServiceRequests({ query: { ...filters, cursor } }),
+  return usePagedQuery(
+    ['serviceRequests', filters],
+    (cursor) => adminListServiceRequests({ query: { ...filters, cursor } }),
+    { refetchInterval: QUEUE_REFETCH_INTERVAL_MS },
   );
 }
 

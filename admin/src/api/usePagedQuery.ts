@@ -21,30 +21,32 @@ export interface PagedQuery<Item> {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Item> }>,
+  options: { refetchInterval?: number } = {},
 ): PagedQuery<Item> {
   const keyHash = hashKey(queryKey);
-  const [history, setHistory] = useState<{ keyHash: string; cursors: string[] }>({
-    keyHash,
-    cursors: [],
-  });
-  const cursors = history.keyHash === keyHash ? history.cursors : [];
+  const [previousKeyHash, setPreviousKeyHash] = useState(keyHash);
+  const [cursors, setCursors] = useState<string[]>([]);
+  if (keyHash !== previousKeyHash) {
+    setPreviousKeyHash(keyHash);
+    setCursors([]);
+  }
   const cursor = cursors.at(-1);
 
   const query = useQuery({
+    ...options,
     queryKey: [...queryKey, cursor],
     queryFn: async () => (await fetchPage(cursor)).data,
     placeholderData: keepPreviousData,
   });
-  const nextCursor = query.isPlaceholderData ? null : query.data?.nextCursor;
+  const page = query.isPlaceholderData ? undefined : query.data;
+  const nextCursor = page?.nextCursor;
+  // An emptied last page would otherwise say that the whole list is empty.
+  if (cursor && page?.items.length === 0 && !query.isFetching) setCursors(cursors.slice(0, -1));
 
   return {
     query,
     pageNumber: cursors.length + 1,
-    showPreviousPage: cursor
-      ? () => setHistory({ keyHash, cursors: cursors.slice(0, -1) })
-      : undefined,
-    showNextPage: nextCursor
-      ? () => setHistory({ keyHash, cursors: [...cursors, nextCursor] })
-      : undefined,
+    showPreviousPage: cursor ? () => setCursors(cursors.slice(0, -1)) : undefined,
+    showNextPage: nextCursor ? () => setCursors([...cursors, nextCursor]) : undefined,
   };
 }

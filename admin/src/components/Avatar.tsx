@@ -1,11 +1,20 @@
 import { formatInstallerName, getInitials } from '@mohir-usta/common/names';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 
-export function Avatar({ fullName }: { fullName: string }): ReactNode {
+interface AvatarProps {
+  fullName: string;
+  className?: string;
+}
+
+export function Avatar({ fullName, className }: AvatarProps): ReactNode {
   return (
     <span
       aria-hidden
-      className="grid size-10 shrink-0 place-items-center rounded-full bg-neutral-tint text-sm font-semibold text-neutral"
+      className={clsx(
+        'grid size-10 shrink-0 place-items-center rounded-full bg-neutral-tint text-sm font-semibold text-neutral',
+        className,
+      )}
     >
       {getInitials(formatInstallerName(fullName))}
     </span>

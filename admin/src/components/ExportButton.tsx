@@ -11,14 +11,14 @@ export function ExportButton({ action }: { action: Action<void> }): ReactNode {
 
   function startExport(): void {
     action.mutate(undefined, {
-      onSuccess: () => showSuccess(t('statements.export.done')),
+      onSuccess: () => showSuccess(t('general.export.done')),
       onError: showError,
     });
   }
 
   return (
     <Button variant="outline" icon={Download} isBusy={action.isPending} onClick={startExport}>
-      {t('statements.export.action')}
+      {t('general.export.action')}
     </Button>
   );
 }

@@ -8,6 +8,7 @@ interface NoticeProps {
   tone: Tone;
   icon?: LucideIcon;
   title?: string;
+  actions?: ReactNode;
   children: ReactNode;
 }
 
@@ -15,6 +16,7 @@ export function Notice({
   tone,
   icon: Icon = CircleAlert,
   title,
+  actions,
   children,
 }: NoticeProps): ReactNode {
   return (
@@ -27,6 +29,7 @@ export function Notice({
         {title && <p className="font-semibold">{title}</p>}
         {children}
       </div>
+      {actions && <div className="flex items-center gap-3">{actions}</div>}
     </div>
   );
 }

@@ -2,6 +2,7 @@ import { ArrowLeft } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { DocumentTitle } from './DocumentTitle';
+import { StaleDataNotice } from './StaleDataNotice';
 
 interface PageProps {
   title: string;
@@ -33,6 +34,9 @@ export function Page({ title, subtitle, parent, actions, children }: PageProps):
         </div>
         {actions}
       </header>
+      <div className="px-6 pt-4 empty:hidden">
+        <StaleDataNotice />
+      </div>
       <div
         tabIndex={0}
         className="relative flex min-h-0 flex-1 flex-col gap-4 overflow-y-auto p-6 -outline-offset-2"

@@ -14,10 +14,10 @@ interface StatCardProps {
 
 export function StatCard({ icon: Icon, tone, label, value, caption }: StatCardProps): ReactNode {
   return (
-    <Card className="flex h-full items-center gap-4 p-4">
+    <Card className="flex h-full items-center gap-3 p-4 xl:gap-4">
       <span
         className={clsx(
-          'grid size-12 shrink-0 place-items-center rounded-control',
+          'grid size-10 shrink-0 place-items-center rounded-control xl:size-12',
           TONE_CLASSES[tone],
         )}
       >

@@ -25,13 +25,13 @@ export function StateView({
       <span
         className={clsx('mb-3 grid size-28 place-items-center rounded-full', TONE_CLASSES[tone])}
       >
-        <span className="col-start-1 row-start-1 size-16 rotate-12 rounded-2xl bg-primary" />
-        <span className="relative col-start-1 row-start-1 grid size-16 place-items-center rounded-2xl bg-card">
-          <Icon size={32} />
+        <span className="col-start-1 row-start-1 size-15 translate-x-1.5 rotate-16 rounded-2xl bg-accent" />
+        <span className="relative col-start-1 row-start-1 grid size-15 -translate-x-0.5 place-items-center rounded-2xl bg-primary text-on-primary">
+          <Icon size={30} />
         </span>
       </span>
       <h2 className="text-lg font-extrabold text-primary">{title}</h2>
-      <p className="mb-2 text-text-secondary">{text}</p>
+      <p className="mb-2 text-balance text-text-secondary">{text}</p>
       {children}
     </div>
   );

@@ -1,7 +1,7 @@
 'use client';
 
 import { POLICY_SECTION_NAMES, type PolicySectionName } from '@mohir-usta/common/privacyPolicy';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Brand } from '@/components/Brand';

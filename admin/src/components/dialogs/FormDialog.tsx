@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/hooks/useToast';
 import { Button } from '../Button';
 import { Form } from '../form/Form';
 import { Dialog, type DialogProps } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 export interface ActionDialogProps<Values> extends DialogProps {
   submitLabel?: string;
   isDestructive?: boolean;
+  isSubmitDisabled?: boolean;
   successText: string;
   /** The dialog closes when this resolves, and shows the error and keeps its input if it rejects. */
   onSubmit(values: Values): Promise<unknown>;
@@ -21,6 +23,7 @@ export function FormDialog<Values extends FieldValues>(
     form,
     submitLabel,
     isDestructive,
+    isSubmitDisabled,
     successText,
     onSubmit,
     onClose,
@@ -29,7 +32,14 @@ export function FormDialog<Values extends FieldValues>(
   } = props;
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting, dirtyFields } = useFormState({ control: form.control });
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+
+  function requestClose(): void {
+    if (isSubmitting) return;
+    if (Object.keys(dirtyFields).length > 0) setIsDiscardDialogOpen(true);
+    else onClose();
+  }
 
   async function submitValues(values: Values): Promise<void> {
     await onSubmit(values);
@@ -38,18 +48,19 @@ export function FormDialog<Values extends FieldValues>(
   }
 
   return (
-    <Dialog {...dialogProps} onClose={() => !isSubmitting && onClose()}>
+    <Dialog {...dialogProps} onClose={requestClose}>
       <Form
         form={form}
         onSubmit={submitValues}
         actions={
           <>
-            <Button variant="outline" disabled={isSubmitting} onClick={onClose}>
+            <Button variant="outline" disabled={isSubmitting} onClick={requestClose}>
               {t('general.cancel')}
             </Button>
             <Button
               type="submit"
               variant={isDestructive ? 'danger' : 'primary'}
+              disabled={isSubmitDisabled}
               isBusy={isSubmitting}
             >
               {submitLabel ?? t('general.save')}
@@ -59,6 +70,9 @@ export function FormDialog<Values extends FieldValues>(
       >
         {children}
       </Form>
+      {isDiscardDialogOpen && (
+        <DiscardDialog onDiscard={onClose} onClose={() => setIsDiscardDialogOpen(false)} />
+      )}
     </Dialog>
   );
 }

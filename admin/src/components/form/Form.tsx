@@ -44,6 +44,8 @@ export function Form<Values extends FieldValues>({
   function submitForm(event: SubmitEvent<HTMLFormElement>): void {
     // React bubbles events through portals, which would also submit a form behind a dialog.
     event.stopPropagation();
+    // Validation never clears the server's error for a name without a field, such as `lat`.
+    form.clearErrors();
     const formElement = event.currentTarget;
     void form.handleSubmit((values) =>
       // The refetch after a refusal can remove the record, and this form with it.

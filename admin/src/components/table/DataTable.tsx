@@ -1,10 +1,12 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { PagedQuery } from '@/api/usePagedQuery';
 import { Card } from '../Card';
 import { QueryContent } from '../QueryContent';
 import { EmptyList } from './EmptyList';
 import { Pagination } from './Pagination';
+
+const CELL_CLASSES = 'px-2 first:pl-4 last:pr-4 xl:px-4';
 
 export interface Column<Row> {
   header: ReactNode;
@@ -13,12 +15,14 @@ export interface Column<Row> {
   isRightAligned?: boolean;
 }
 
-interface DataTableProps<Row> {
+export interface DataTableProps<Row> {
   label: string;
   list: PagedQuery<Row>;
   columns: Column<Row>[];
   /** Filters and bulk actions. */
   toolbar?: ReactNode;
+  /** The filters of `toolbar`, from `useUrlFilters`. */
+  urlFilters?: object;
   emptyState: ReactNode;
 }
 
@@ -27,15 +31,17 @@ export function DataTable<Row extends { id: string }>({
   list,
   columns,
   toolbar,
+  urlFilters,
   emptyState,
 }: DataTableProps<Row>): ReactNode {
+  const cardRef = useRef<HTMLDivElement>(null);
   return (
-    <Card className="shrink-0 overflow-hidden">
+    <Card ref={cardRef} className="shrink-0 scroll-mt-6 overflow-hidden">
       {toolbar && <div className="flex flex-wrap items-center gap-3 border-b p-4">{toolbar}</div>}
       <QueryContent query={list.query}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyList>{emptyState}</EmptyList>
+            <EmptyList urlFilters={urlFilters}>{emptyState}</EmptyList>
           ) : (
             <div className="relative overflow-x-auto">
               <table
@@ -49,7 +55,11 @@ export function DataTable<Row extends { id: string }>({
                       <th
                         key={index}
                         scope="col"
-                        className={clsx('px-4 py-3 font-semibold', isRightAligned && 'text-right')}
+                        className={clsx(
+                          CELL_CLASSES,
+                          'py-3 font-semibold',
+                          isRightAligned && 'text-right',
+                        )}
                       >
                         {header}
                       </th>
@@ -63,7 +73,8 @@ export function DataTable<Row extends { id: string }>({
                         <td
                           key={index}
                           className={clsx(
-                            'px-4 py-2.5',
+                            CELL_CLASSES,
+                            'py-2.5',
                             isRightAligned &&
                               'text-right font-semibold whitespace-nowrap tabular-nums',
                           )}
@@ -79,7 +90,7 @@ export function DataTable<Row extends { id: string }>({
           )
         }
       </QueryContent>
-      <Pagination list={list} />
+      <Pagination list={list} onPageChange={() => cardRef.current?.scrollIntoView()} />
     </Card>
   );
 }

@@ -10,20 +10,36 @@ function DayFilter({ name }: { name: 'fromDay' | 'toDay' }): ReactNode {
   const day = useSearchParams().get(name) ?? '';
   /** Holds a partly typed date, such as one in the year 0202, which must not reach the URL. */
   const [typedDay, setTypedDay] = useState<string | null>(null);
+  const value = typedDay ?? day;
   return (
-    <input
-      type="date"
-      min="2000-01-01"
-      max="2099-12-31"
-      aria-label={t(`general.${name}`)}
-      value={typedDay ?? day}
-      className={clsx(CONTROL_CLASSES, 'h-11')}
-      onBlur={() => setTypedDay(null)}
-      onChange={({ target }) => {
-        setTypedDay(target.value);
-        if (target.validity.valid) setUrlFilter(name, target.value);
-      }}
-    />
+    <label className="relative">
+      <input
+        type="date"
+        min="2000-01-01"
+        max="2099-12-31"
+        value={value}
+        className={clsx(
+          CONTROL_CLASSES,
+          'peer h-11',
+          !value && 'not-focus-within:text-transparent',
+        )}
+        onBlur={() => setTypedDay(null)}
+        onChange={({ target }) => {
+          setTypedDay(target.value);
+          if (target.validity.valid) setUrlFilter(name, target.value);
+        }}
+      />
+      {/* Replaces the browser's placeholder, which is in the browser's language. */}
+      <span
+        className={
+          value
+            ? 'sr-only'
+            : 'absolute top-2.75 left-3.5 text-text-secondary peer-focus-within:sr-only'
+        }
+      >
+        {t(`general.${name}`)}
+      </span>
+    </label>
   );
 }
 

@@ -1,15 +1,24 @@
 import { SearchX } from 'lucide-react';
-import { usePathname, useSearchParams } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { setUrlFilter } from '@/hooks/useUrlFilters';
+import { Button } from '../Button';
 import { StateView } from '../StateView';
-import { TextLink } from '../TextLink';
 
-/** Shows "nothing found" while the URL holds a filter, and `children` otherwise. */
-export function EmptyList({ children }: { children: ReactNode }): ReactNode {
+interface EmptyListProps {
+  urlFilters?: object;
+  children: ReactNode;
+}
+
+/** Shows "nothing found" while one of `urlFilters` has a value, and `children` otherwise. */
+export function EmptyList({ urlFilters = {}, children }: EmptyListProps): ReactNode {
   const { t } = useTranslation();
-  const pathname = usePathname();
-  if (useSearchParams().size === 0) return children;
+  if (!Object.values(urlFilters).some(Boolean)) return children;
+
+  function clearFilters(): void {
+    for (const name of Object.keys(urlFilters)) setUrlFilter(name, '');
+  }
+
   return (
     <StateView
       icon={SearchX}
@@ -17,7 +26,9 @@ export function EmptyList({ children }: { children: ReactNode }): ReactNode {
       title={t('general.noResults.title')}
       text={t('general.noResults.text')}
     >
-      <TextLink href={pathname}>{t('general.noResults.clear')}</TextLink>
+      <Button variant="outline" onClick={clearFilters}>
+        {t('general.noResults.clear')}
+      </Button>
     </StateView>
   );
 }

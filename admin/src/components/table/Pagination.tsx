@@ -6,11 +6,19 @@ import { IconButton } from '../IconButton';
 
 export function Pagination({
   list: { pageNumber, showPreviousPage, showNextPage },
+  onPageChange,
 }: {
   list: PagedQuery<unknown>;
+  onPageChange(): void;
 }): ReactNode {
   const { t } = useTranslation();
   if (!showPreviousPage && !showNextPage) return null;
+
+  function changePage(showPage?: () => void): void {
+    showPage?.();
+    onPageChange();
+  }
+
   return (
     <div
       role="group"
@@ -21,7 +29,7 @@ export function Pagination({
         icon={ChevronLeft}
         label={t('general.pagination.previous')}
         disabled={!showPreviousPage}
-        onClick={showPreviousPage}
+        onClick={() => changePage(showPreviousPage)}
       />
       <span className="text-sm font-semibold">
         {t('general.pagination.page', { number: pageNumber })}
@@ -30,7 +38,7 @@ export function Pagination({
         icon={ChevronRight}
         label={t('general.pagination.next')}
         disabled={!showNextPage}
-        onClick={showNextPage}
+        onClick={() => changePage(showNextPage)}
       />
     </div>
   );

@@ -2,7 +2,6 @@ export const administrators = {
   title: 'Administratorlar',
   text: 'Har biri boshqaruv panelining barcha bo‘limlaridan foydalana oladi.',
   administrator: 'Administrator',
-  search: 'Ism yoki telefon',
   empty: 'Administratorlar yo‘q',
   fullName: 'Ism va familiya',
   createdAt: 'Qo‘shilgan',

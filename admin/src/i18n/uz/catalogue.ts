@@ -11,7 +11,7 @@ export const catalogue = {
   serialPrefixHint: 'Seriya raqamining boshi. Ilova modelni shu orqali aniqlaydi.',
   price: 'Narxi, so‘m',
   baseBonus: 'Asosiy bonus, so‘m',
-  isActive: 'Ustalar ilovasida ko‘rinadi',
+  isActive: 'Ilovada ko‘rsatilsin',
   states: { active: 'Faol', inactive: 'Nofaol' },
   empty: {
     title: 'Katalog bo‘sh',

@@ -1,16 +1,16 @@
 export const dashboard = {
   updatedAt: 'Yangilangan: {{time}}',
   queues: {
-    title: 'Kutayotgan ishlar',
+    title: 'Navbatdagi ishlar',
     oldest: 'Eng eskisi {{age}}',
     empty: 'Navbat bo‘sh',
     names: {
       installations: 'Yangi o‘rnatishlar',
-      installers: 'Yangi hisoblar',
-      payouts: 'Pul so‘rovlari',
-      giftOrders: 'Sovg‘a so‘rovlari',
+      installers: 'Yangi arizalar',
+      payouts: 'Pul yechish so‘rovlari',
+      giftOrders: 'Sovg‘a buyurtmalari',
       serviceRequests: 'Servis buyurtmalari',
-      chatThreads: 'Javobsiz suhbatlar',
+      chatThreads: 'Javobsiz yozishmalar',
     },
   },
   liability: {
@@ -18,7 +18,7 @@ export const dashboard = {
     availableUzs: 'Hamyonlarda',
     requestedPayoutUzs: 'To‘lanmagan so‘rovlar',
     placedGiftUzs: 'Topshirilmagan sovg‘alar',
-    pendingBonus: 'Tekshiruvdagi bonuslar: {{amount}}',
+    pendingBonus: 'Kutilayotgan bonuslar: {{amount}}',
   },
   statistics: {
     title: 'Dastur natijalari',
@@ -34,5 +34,5 @@ export const dashboard = {
   regions: 'Hududlar bo‘yicha',
   series: 'Seriyalar bo‘yicha',
   installationUnit: 'o‘rnatish',
-  topInstallers: { month: 'Shu oy yetakchilari', all: 'Barcha davr yetakchilari' },
+  topInstallers: { month: 'Shu oy yetakchilari', all: 'Butun davr yetakchilari' },
 } as const;

@@ -1,5 +1,5 @@
 export const gifts = {
-  tabs: { queue: 'Navbat', history: 'Buyurtmalar', catalogue: 'Ro‘yxat' },
+  tabs: { queue: 'Navbat', history: 'Barcha buyurtmalar', catalogue: 'Sovg‘alar' },
   subtitle: 'Balansga almashtiriladigan sovg‘alar',
   gift: 'Sovg‘a',
   add: 'Sovg‘a qo‘shish',
@@ -15,7 +15,7 @@ export const gifts = {
   stock: 'Qoldiq, dona',
   outOfStock: 'Tugagan',
   isActive: 'Ilovada ko‘rsatilsin',
-  states: { active: 'Faol', inactive: 'Yashirilgan' },
+  states: { active: 'Faol', inactive: 'Nofaol' },
   stockChanged: { text: 'Qoldiq o‘zgardi: hozir {{count}} dona.', action: 'Qoldiqni yangilash' },
   empty: {
     title: 'Hali sovg‘alar yo‘q',

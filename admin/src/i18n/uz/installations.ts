@@ -8,7 +8,7 @@ export const installations = {
   bonus: 'Bonus, so‘m',
   total: 'Jami',
   submittedAt: 'Yuborilgan',
-  receivedAt: 'Qabul qilingan',
+  receivedAt: 'Kelgan vaqti',
   location: 'Joylashuv',
   photo: '{{number}}-surat',
   photoFailed: 'Suratni yuklab bo‘lmadi',
@@ -17,8 +17,6 @@ export const installations = {
   rotate: 'Burish (B)',
   facts: 'O‘rnatish ma’lumotlari',
   inFactoryList: 'Zavod ro‘yxatida bor',
-  showMore: 'Yana ko‘rsatish',
-  queueStale: 'Navbat yangilanmadi.',
   shortcuts: { queue: 'Navbat', photos: 'Suratlar', zoom: 'Kattalashtirish', rotate: 'Burish' },
   empty: {
     title: 'Hali o‘rnatishlar yo‘q',
@@ -53,15 +51,15 @@ export const installations = {
     continue: 'Keyingisiga o‘tish',
   },
   flags: {
-    marker: 'Shubhali belgisi bor',
-    count: '{{count}} ta belgi',
+    marker: 'Shubhali belgi bor',
+    count: '{{count}} ta shubhali belgi',
     unlistedSerial: {
       title: 'Zavod ro‘yxatida yo‘q',
       evidence: 'Bu raqam yuklangan fayllarda topilmadi',
     },
     factoryModel: {
-      title: 'Zavodda boshqa model',
-      evidence: 'Ro‘yxatda {{factoryModelName}}, usta esa {{modelName}} tanlagan',
+      title: 'Model zavod ro‘yxatiga mos emas',
+      evidence: 'Ro‘yxatda {{factoryModelName}}, usta esa {{modelName}} modelini tanlagan',
     },
     prefixModel: {
       title: 'Prefiks modelga mos emas',
@@ -92,7 +90,7 @@ export const installations = {
   reverse: {
     action: 'Tasdiqni bekor qilish',
     title: 'Tasdiq bekor qilinsinmi?',
-    text: 'Usta balansidan {{amount}} yechiladi, o‘rnatish rad etiladi va darajasi qayta hisoblanadi.',
+    text: 'Usta balansidan {{amount}} ayiriladi, o‘rnatish rad etiladi va usta darajasi qayta hisoblanadi.',
     done: '{{serial}} tasdig‘i bekor qilindi',
   },
 } as const;

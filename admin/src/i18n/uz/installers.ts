@@ -1,9 +1,9 @@
 export const installers = {
   waitingCount: '{{count}} ta ariza faollashtirishni kutmoqda',
-  search: 'Ism yoki telefon',
   level: 'Daraja',
   confirmedCount: 'Tasdiqlangan',
-  pendingCount: 'Tekshiruvda',
+  installationCount: '{{value}} ta o‘rnatish',
+  pendingCount: 'Kutilmoqda',
   rejectedCount: 'Rad etilgan',
   registeredAt: 'Ro‘yxatdan o‘tgan',
   registeredOn: '{{date}}dan beri',
@@ -12,7 +12,18 @@ export const installers = {
     title: 'Hali ustalar yo‘q',
     text: 'Ilovada ro‘yxatdan o‘tgan ustalar shu yerda ko‘rinadi.',
   },
-  activate: { action: 'Faollashtirish', done: 'Hisob faollashtirildi' },
+  previousAccounts: {
+    title: 'Bu raqamning avvalgi hisobi o‘chirilgan',
+    summary: '{{date}} · {{confirmedCount}} ta tasdiqlangan o‘rnatish · oxirgi balans {{balance}}',
+    open: 'Avvalgi hisobni ochish',
+    loadFailed: 'Avvalgi hisoblarni tekshirib bo‘lmadi',
+  },
+  activate: {
+    action: 'Faollashtirish',
+    title: 'Hisobni faollashtirish',
+    text: 'Usta o‘rnatish yuborishi, buyurtma olishi va pul yechishi mumkin bo‘ladi.',
+    done: 'Hisob faollashtirildi',
+  },
   reject: {
     action: 'Rad etish',
     title: 'Arizani rad etish',

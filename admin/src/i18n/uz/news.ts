@@ -29,12 +29,6 @@ export const news = {
     label: 'Ilovadagi ko‘rinishi',
     empty: 'Yozishni boshlang: yangilik shu yerda ustalar ko‘radigan holda chiqadi.',
   },
-  discard: {
-    title: 'O‘zgarishlar saqlanmagan',
-    text: 'Hozir yopsangiz, kiritgan o‘zgarishlaringiz yo‘qoladi.',
-    keep: 'Yozishda davom etish',
-    confirm: 'Saqlamasdan yopish',
-  },
   publish: {
     action: 'E’lon qilish',
     title: 'Yangilik e’lon qilinsinmi?',

@@ -15,7 +15,7 @@ export const payouts = {
   selection: {
     all: 'Barchasini tanlash',
     one: 'Tanlash: {{name}}',
-    hint: 'Bank uchun ro‘yxat tuzishga so‘rovlarni belgilang',
+    hint: 'So‘rovlarni tanlang',
     summary: '{{count}} ta so‘rov · {{amount}}',
   },
   holdReasons: { installer_blocked: 'Usta bloklangan', negative_balance: 'Balans manfiy' },
@@ -63,9 +63,9 @@ export const payouts = {
     done: 'So‘rov rad etildi',
   },
   release: {
-    action: 'Bandlikni bekor qilish',
+    action: 'Navbatga qaytarish',
     text: 'Faqat pul o‘tkazilmaganiga ishonchingiz komil bo‘lsa davom eting. Shundan so‘ng so‘rovni istalgan administrator to‘lashi yoki rad etishi mumkin.',
     submit: 'Pul o‘tkazilmagan',
-    done: 'Bandlik bekor qilindi',
+    done: 'To‘lov navbatga qaytarildi',
   },
 } as const;

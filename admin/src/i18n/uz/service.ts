@@ -20,7 +20,7 @@ export const service = {
   },
   empty: {
     title: 'Hali buyurtmalar yo‘q',
-    text: 'Mijoz qo‘ng‘iroq qilganda buyurtma qo‘shing: hududdagi ustalar darhol xabar oladi.',
+    text: 'Mijoz qo‘ng‘iroq qilganda buyurtma qo‘shing: hududdagi ustalarga darhol bildirishnoma boradi.',
   },
   form: {
     addText: 'Ism, telefon va manzilni faqat buyurtmani olgan usta ko‘radi.',
@@ -41,8 +41,8 @@ export const service = {
   },
   release: {
     action: 'Qayta ochish',
-    submit: 'Ustadan olish',
-    title: 'Buyurtmani ustadan olish',
+    submit: 'Ustadan qaytarib olish',
+    title: 'Buyurtmani qayta ochish',
     text: 'Buyurtma hududdagi ustalarga yana ochiladi. Usta sababni ko‘radi.',
     done: 'Buyurtma qayta ochildi',
   },
@@ -70,7 +70,7 @@ export const service = {
   completion: { title: 'Bajarilgan ish', photo: 'Bajarilgan ish surati', note: 'Usta izohi' },
   history: 'Tarix',
   events: {
-    created: 'Yaratildi',
+    created: 'Qo‘shildi',
     updated: 'Tahrirlandi',
     taken: 'Usta qabul qildi',
     released: 'Qayta ochildi',

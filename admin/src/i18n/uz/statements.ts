@@ -3,7 +3,6 @@ export const statements = {
   month: 'Hisobot oyi',
   previousMonth: 'Oldingi oy',
   nextMonth: 'Keyingi oy',
-  search: 'Ism yoki telefon',
   totals: {
     title: 'Barcha ustalar bo‘yicha',
     openMonth: 'Oy hali tugamagan: summalar hozirgi holatni ko‘rsatadi.',
@@ -25,7 +24,7 @@ export const statements = {
   openingText: 'O‘tgan oydan hamyonda qolgan summa.',
   closingText: 'Keyingi oyga o‘tadigan summa.',
   empty: {
-    title: 'Bu oyda harakat yo‘q',
+    title: 'Bu oyda kirim-chiqim yo‘q',
     text: 'Balansi yoki kirim-chiqimi bor ustalar shu yerda ko‘rinadi.',
   },
   movements: {
@@ -43,5 +42,4 @@ export const statements = {
       debit_adjustment: 'Balansdan ayirildi',
     },
   },
-  export: { action: 'XLSX yuklab olish', done: 'Fayl yuklab olindi' },
 } as const;

@@ -3,14 +3,13 @@ import { privacyPolicy } from '@mohir-usta/common/privacyPolicy';
 export const support = {
   privacyPolicy,
   policyContents: 'Mundarija',
-  subtitle: 'Ustalar bilan yozishmalar. Eng ko‘p kutganlar tepada turadi.',
+  subtitle: 'Eng uzoq kutgan usta birinchi turadi',
   reconnecting: 'Qayta ulanmoqda…',
   inbox: {
     label: 'Yozishmalar',
     title: { unanswered: 'Javob kutmoqda', answered: 'Javob berilgan' },
     empty: { unanswered: 'Javobsiz xabar yo‘q', answered: 'Hali javob yozilmagan' },
     unansweredCount: '{{count}} ta javobsiz xabar',
-    loadMore: 'Yana yuklash',
   },
   noSelection: {
     title: 'Yozishmani tanlang',
@@ -36,10 +35,4 @@ export const support = {
   },
   installer: { label: 'Usta haqida', balance: 'Balans', open: 'Usta sahifasini ochish' },
   openThread: 'Yozishmani ochish',
-  previousAccounts: {
-    title: 'Bu raqamning avvalgi hisobi o‘chirilgan',
-    summary: '{{date}} · {{confirmedCount}} ta tasdiqlangan o‘rnatish · oxirgi balans {{balance}}',
-    open: 'Avvalgi hisobni ochish',
-    loadFailed: 'Avvalgi hisoblarni tekshirib bo‘lmadi',
-  },
 } as const;

@@ -11,7 +11,7 @@ export function ChangeSummary({ entry }: { entry: AuditEntry }): ReactNode {
   const changes = listChanges(entry);
   const hiddenCount = changes.length - VISIBLE_CHANGE_COUNT;
   return (
-    <div className="max-w-sm min-w-44 text-sm wrap-anywhere text-text-secondary">
+    <div className="max-w-52 min-w-44 text-sm wrap-anywhere text-text-secondary xl:max-w-sm">
       {changes.slice(0, VISIBLE_CHANGE_COUNT).map(({ field, oldValue, newValue }) => (
         <p key={field} className="line-clamp-2">
           {t(`audit.fields.${field}`)}:{' '}

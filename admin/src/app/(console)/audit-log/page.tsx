@@ -25,9 +25,14 @@ import { listChanges } from './listChanges';
 
 export default function AuditLogPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useAuditEntries(
-    useUrlFilters<AuditEntryFilters>(['search', 'actorId', 'action', 'fromDay', 'toDay']),
-  );
+  const filters = useUrlFilters<AuditEntryFilters>([
+    'search',
+    'actorId',
+    'action',
+    'fromDay',
+    'toDay',
+  ]);
+  const list = useAuditEntries(filters);
   const administratorOptions = useAdministratorOptions();
   const actionLabels = t('audit.actions', { returnObjects: true });
   const [openEntry, setOpenEntry] = useState<AuditEntry | null>(null);
@@ -37,6 +42,7 @@ export default function AuditLogPage(): ReactNode {
       <DataTable
         label={t('shell.pages.audit')}
         list={list}
+        urlFilters={filters}
         emptyState={
           <StateView icon={History} title={t('audit.empty.title')} text={t('audit.empty.text')} />
         }

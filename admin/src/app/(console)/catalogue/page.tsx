@@ -21,7 +21,8 @@ import { ProductDialog } from './ProductDialog';
 
 export default function CataloguePage(): ReactNode {
   const { t } = useTranslation();
-  const list = useProducts(useUrlFilters<ProductFilters>(['search', 'series', 'state']));
+  const filters = useUrlFilters<ProductFilters>(['search', 'series', 'state']);
+  const list = useProducts(filters);
   const [editor, setEditor] = useState<{ product?: Product } | null>(null);
 
   return (
@@ -37,6 +38,7 @@ export default function CataloguePage(): ReactNode {
       <DataTable
         label={t('shell.pages.catalogue')}
         list={list}
+        urlFilters={filters}
         emptyState={
           <StateView
             icon={Package}

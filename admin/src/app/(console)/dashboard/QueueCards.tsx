@@ -1,7 +1,6 @@
 import { formatNumber } from '@mohir-usta/common/amounts';
 import { formatAge } from '@mohir-usta/common/dates';
 import { clsx } from 'clsx';
-import { differenceInHours } from 'date-fns/differenceInHours';
 import {
   ChevronRight,
   ClipboardCheck,
@@ -20,7 +19,7 @@ import { useQueues } from '@/api/queues';
 import { QueryContent } from '@/components/QueryContent';
 import { TONE_CLASSES } from '@/components/toneClasses';
 
-const OVERDUE_AGE_HOURS = 24;
+const OVERDUE_AGE_MS = 24 * 60 * 60 * 1_000;
 
 interface QueueLink {
   name: keyof Queues;
@@ -45,8 +44,7 @@ interface QueueCardProps extends QueueLink {
 function QueueCard({ name, href, icon: Icon, queue, fetchedAt }: QueueCardProps): ReactNode {
   const { t } = useTranslation();
   const { count, oldestAt } = queue;
-  const isOverdue =
-    oldestAt !== null && differenceInHours(fetchedAt, oldestAt) >= OVERDUE_AGE_HOURS;
+  const isOverdue = oldestAt !== null && fetchedAt - Date.parse(oldestAt) >= OVERDUE_AGE_MS;
   return (
     <Link
       href={href}

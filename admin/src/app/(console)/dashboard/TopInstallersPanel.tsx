@@ -35,11 +35,7 @@ export function TopInstallersPanel({ title, installers }: TopInstallersPanelProp
                   title={fullName}
                   href={`/installers/${id}`}
                   caption={regionName}
-                  leading={
-                    <span className="hidden @md:block">
-                      <Avatar fullName={fullName} />
-                    </span>
-                  }
+                  leading={<Avatar fullName={fullName} className="@max-md:hidden" />}
                 />
               </span>
               <span className="hidden @md:block">

@@ -14,12 +14,13 @@ import { InstallationStateBadge } from '../installations/InstallationStateBadge'
 
 export function FactorySerialTable(): ReactNode {
   const { t } = useTranslation();
-  const { search } = useUrlFilters<{ search?: string }>(['search']);
-  const list = useFactorySerials(search);
+  const filters = useUrlFilters<{ search?: string }>(['search']);
+  const list = useFactorySerials(filters.search);
   return (
     <DataTable
       label={t('shell.pages.factorySerials')}
       list={list}
+      urlFilters={filters}
       toolbar={<SearchFilter label={t('factorySerials.serial')} />}
       emptyState={
         <StateView

@@ -1,4 +1,5 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@mohir-usta/common/limits';
+import { MAX_GIFT_STOCK, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@mohir-usta/common/limits';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +14,6 @@ import { TextAreaField } from '@/components/form/TextAreaField';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 
-const MAX_GIFT_STOCK = 1_000_000;
-
 interface GiftDialogProps {
   /** The latest record: its stock can change while the dialog is open. */
   gift?: Gift;
@@ -28,6 +27,8 @@ export function GiftDialog({ gift, onClose }: GiftDialogProps): ReactNode {
     defaultValues: gift ?? { name: '', description: '', active: true },
   });
   const [expectedStock, setExpectedStock] = useState(gift?.stock ?? 0);
+  // Saving during an image upload would store the gift with its previous image.
+  const isRequestPending = useIsMutating() > 0;
 
   function resetStock(stock: number): void {
     form.setValue('stock', stock);
@@ -41,6 +42,7 @@ export function GiftDialog({ gift, onClose }: GiftDialogProps): ReactNode {
       title={t(gift ? 'gifts.editTitle' : 'gifts.add')}
       text={gift && t('gifts.editText')}
       successText={t('gifts.saved')}
+      isSubmitDisabled={isRequestPending}
       onSubmit={(values) => saveGift({ ...values, expectedStock })}
       onClose={onClose}
     >

@@ -30,7 +30,8 @@ function GiftStateBadge({ gift }: { gift: Gift }): ReactNode {
 
 export default function GiftsPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useGifts(useUrlFilters<GiftFilters>(['search', 'state']));
+  const filters = useUrlFilters<GiftFilters>(['search', 'state']);
+  const list = useGifts(filters);
   const [editor, setEditor] = useState<{ gift?: Gift } | null>(null);
   const latestGift = list.query.data?.items.find(({ id }) => id === editor?.gift?.id);
 
@@ -39,6 +40,7 @@ export default function GiftsPage(): ReactNode {
       <DataTable
         label={t('shell.pages.gifts')}
         list={list}
+        urlFilters={filters}
         emptyState={
           <StateView icon={GiftIcon} title={t('gifts.empty.title')} text={t('gifts.empty.text')} />
         }

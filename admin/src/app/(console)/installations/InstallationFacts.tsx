@@ -8,8 +8,8 @@ import type { InstallationReview } from '@/api/generated/types.gen';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { DetailList } from '@/components/DetailList';
-import { InstallerCard } from '@/components/InstallerCard';
 import { FraudFlagNotice } from './flags/FraudFlagNotice';
+import { InstallerCard } from './InstallerCard';
 
 export function InstallationFacts({
   installation,

@@ -4,27 +4,21 @@ import { formatInstallerName } from '@mohir-usta/common/names';
 import { ClipboardCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInstallations, type InstallationFilters } from '@/api/installations';
+import type { AdminInstallation } from '@/api/generated/types.gen';
 import { RecordSummary } from '@/components/RecordSummary';
 import { StateView } from '@/components/StateView';
-import { DataTable } from '@/components/table/DataTable';
+import { DataTable, type DataTableProps } from '@/components/table/DataTable';
 import { Thumbnail } from '@/components/Thumbnail';
 import { InstallationStateBadge } from './InstallationStateBadge';
 
-export function InstallationTable({
-  filters,
-  toolbar,
-}: {
-  filters: InstallationFilters;
-  toolbar?: ReactNode;
-}): ReactNode {
+export function InstallationTable(
+  tableProps: Pick<DataTableProps<AdminInstallation>, 'list' | 'toolbar' | 'urlFilters'>,
+): ReactNode {
   const { t } = useTranslation();
-  const list = useInstallations(filters);
   return (
     <DataTable
+      {...tableProps}
       label={t('shell.pages.installations')}
-      list={list}
-      toolbar={toolbar}
       emptyState={
         <StateView
           icon={ClipboardCheck}

@@ -3,7 +3,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInstallationExport } from '@/api/exports';
-import type { InstallationFilters } from '@/api/installations';
+import { useInstallations, type InstallationFilters } from '@/api/installations';
 import { useAllProducts } from '@/api/products';
 import { useRegionOptions } from '@/api/regions';
 import { ExportButton } from '@/components/ExportButton';
@@ -26,6 +26,7 @@ export default function InstallationsPage(): ReactNode {
     'fromDay',
     'toDay',
   ]);
+  const list = useInstallations(filters);
   const installationExport = useInstallationExport(filters);
   const regionOptions = useRegionOptions();
   const { data: products = [] } = useAllProducts();
@@ -40,7 +41,8 @@ export default function InstallationsPage(): ReactNode {
       }
     >
       <InstallationTable
-        filters={filters}
+        list={list}
+        urlFilters={filters}
         toolbar={
           <>
             <SearchFilter label={t('installations.search')} />

@@ -1,30 +1,26 @@
 import { UserCheck } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActivateInstaller } from '@/api/installers';
+import type { User } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
-import { useToast } from '@/hooks/useToast';
+import { ActivationDialog } from './ActivationDialog';
 
-export function ActivateButton({
-  installerId,
-  size,
-}: {
-  installerId: string;
+interface ActivateButtonProps {
+  installer: User;
   size?: 'small';
-}): ReactNode {
+}
+
+export function ActivateButton({ installer, size }: ActivateButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { showSuccess, showError } = useToast();
-  const activation = useActivateInstaller(installerId);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
-    <Button
-      size={size}
-      icon={UserCheck}
-      isBusy={activation.isPending}
-      onClick={() =>
-        activation.mutateAsync().then(() => showSuccess(t('installers.activate.done')), showError)
-      }
-    >
-      {t('installers.activate.action')}
-    </Button>
+    <>
+      <Button size={size} icon={UserCheck} onClick={() => setIsDialogOpen(true)}>
+        {t('installers.activate.action')}
+      </Button>
+      {isDialogOpen && (
+        <ActivationDialog installer={installer} onClose={() => setIsDialogOpen(false)} />
+      )}
+    </>
   );
 }

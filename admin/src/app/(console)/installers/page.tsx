@@ -11,6 +11,7 @@ import { useInstallers, type InstallerFilters } from '@/api/installers';
 import { useQueues } from '@/api/queues';
 import { useRegionOptions } from '@/api/regions';
 import { Avatar } from '@/components/Avatar';
+import { createOptions } from '@/components/form/Select';
 import { Page } from '@/components/Page';
 import { RecordSummary } from '@/components/RecordSummary';
 import { StateView } from '@/components/StateView';
@@ -18,16 +19,19 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { DataTable } from '@/components/table/DataTable';
 import { SearchFilter } from '@/components/table/SearchFilter';
 import { SelectFilter } from '@/components/table/SelectFilter';
-import { createOptions } from '@/components/form/Select';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { AccountStateBadge } from './AccountStateBadge';
 import { ActivateButton } from './ActivateButton';
 
 export default function InstallersPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useInstallers(
-    useUrlFilters<InstallerFilters>(['search', 'accountState', 'statusLevel', 'regionId']),
-  );
+  const filters = useUrlFilters<InstallerFilters>([
+    'search',
+    'accountState',
+    'statusLevel',
+    'regionId',
+  ]);
+  const list = useInstallers(filters);
   const regionOptions = useRegionOptions();
   const waitingCount = useQueues().data?.installers.count;
 
@@ -39,6 +43,7 @@ export default function InstallersPage(): ReactNode {
       <DataTable
         label={t('shell.pages.installers')}
         list={list}
+        urlFilters={filters}
         emptyState={
           <StateView
             icon={Users}
@@ -48,7 +53,7 @@ export default function InstallersPage(): ReactNode {
         }
         toolbar={
           <>
-            <SearchFilter label={t('installers.search')} />
+            <SearchFilter label={t('general.searchByNameOrPhone')} />
             <SelectFilter
               name="accountState"
               label={t('general.state')}
@@ -69,8 +74,8 @@ export default function InstallersPage(): ReactNode {
               <RecordSummary
                 title={formatInstallerName(fullName)}
                 href={`/installers/${id}`}
-                caption={formatPhone(phone)}
-                leading={<Avatar fullName={fullName} />}
+                caption={<span className="whitespace-nowrap">{formatPhone(phone)}</span>}
+                leading={<Avatar fullName={fullName} className="max-xl:hidden" />}
               />
             ),
           },
@@ -85,12 +90,14 @@ export default function InstallersPage(): ReactNode {
           },
           {
             header: t('installers.level'),
-            renderCell: (installer) => <StatusBadge level={installer.statusLevel} />,
-          },
-          {
-            header: t('installers.confirmedCount'),
-            isRightAligned: true,
-            renderCell: (installer) => formatNumber(installer.confirmedCount),
+            renderCell: ({ statusLevel, confirmedCount }) => (
+              <>
+                <StatusBadge level={statusLevel} />
+                <span className="mt-0.5 block text-sm whitespace-nowrap text-text-secondary">
+                  {t('installers.installationCount', { value: formatNumber(confirmedCount) })}
+                </span>
+              </>
+            ),
           },
           {
             header: t('general.state'),
@@ -99,8 +106,10 @@ export default function InstallersPage(): ReactNode {
           {
             header: t('general.actions'),
             isRightAligned: true,
-            renderCell: ({ id, accountState }) =>
-              accountState === 'pending' && <ActivateButton installerId={id} size="small" />,
+            renderCell: (installer) =>
+              installer.accountState === 'pending' && (
+                <ActivateButton installer={installer} size="small" />
+              ),
           },
         ]}
       />

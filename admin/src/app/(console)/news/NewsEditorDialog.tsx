@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { NewsInput } from '@/api/generated/types.gen';
 import { useNewsItem } from '@/api/news';
-import { Button } from '@/components/Button';
 import { Dialog } from '@/components/dialogs/Dialog';
+import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
 import { QueryContent } from '@/components/QueryContent';
 import { NewsForm } from './NewsForm';
 
@@ -32,13 +32,13 @@ export function NewsEditorDialog({
   const { title = '', bodyMd = '', imageUrl = null } = itemQuery.data ?? {};
   const savedValues = { title, bodyMd, imageUrl, draft: false };
   const form = useForm<NewsInput>({ values: savedValues, resetOptions: { keepDirtyValues: true } });
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   useUnloadConfirmation(Object.keys(form.formState.dirtyFields).length > 0);
 
   function requestClose(): void {
     // formState lags a render behind the input, so it could miss the last keystroke or paste.
     if (CONTENT_FIELDS.every((name) => form.getValues(name) === savedValues[name])) onClose();
-    else setIsConfirming(true);
+    else setIsDiscardDialogOpen(true);
   }
 
   const newsForm = (
@@ -52,21 +52,8 @@ export function NewsEditorDialog({
       onClose={requestClose}
     >
       {itemId ? <QueryContent query={itemQuery}>{() => newsForm}</QueryContent> : newsForm}
-      {isConfirming && (
-        <Dialog
-          title={t('news.discard.title')}
-          text={t('news.discard.text')}
-          onClose={() => setIsConfirming(false)}
-        >
-          <div className="flex justify-end gap-3">
-            <Button variant="outline" onClick={() => setIsConfirming(false)}>
-              {t('news.discard.keep')}
-            </Button>
-            <Button variant="danger" onClick={onClose}>
-              {t('news.discard.confirm')}
-            </Button>
-          </div>
-        </Dialog>
+      {isDiscardDialogOpen && (
+        <DiscardDialog onDiscard={onClose} onClose={() => setIsDiscardDialogOpen(false)} />
       )}
     </Dialog>
   );

@@ -38,7 +38,8 @@ function renderSummary({ title, excerpt, imageUrl }: AdminNewsSummary): ReactNod
 
 export default function NewsPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useNews(useUrlFilters<NewsFilters>(['search', 'state']));
+  const filters = useUrlFilters<NewsFilters>(['search', 'state']);
+  const list = useNews(filters);
   // The page owns the editor, so it stays open if a refetch removes the item's row.
   const [editor, setEditor] = useState<{ itemId?: string } | null>(null);
 
@@ -55,6 +56,7 @@ export default function NewsPage(): ReactNode {
       <DataTable
         label={t('shell.pages.news')}
         list={list}
+        urlFilters={filters}
         emptyState={
           <StateView icon={Newspaper} title={t('news.empty.title')} text={t('news.empty.text')} />
         }

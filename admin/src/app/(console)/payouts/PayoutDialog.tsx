@@ -7,6 +7,7 @@ import { usePayout } from '@/api/payouts';
 import { DetailList } from '@/components/DetailList';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { QueryContent } from '@/components/QueryContent';
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { TextLink } from '@/components/TextLink';
 import { PayoutActions } from './PayoutActions';
 import { PayoutCard } from './PayoutCard';
@@ -26,6 +27,7 @@ export function PayoutDialog({ payoutId, onClose }: PayoutDialogProps): ReactNod
       <QueryContent query={query}>
         {(payout) => (
           <div className="flex flex-col gap-3">
+            <StaleDataNotice />
             <PayoutCard payout={payout} />
             <PayoutNotices payout={payout} />
             <DetailList

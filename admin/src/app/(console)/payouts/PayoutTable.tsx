@@ -4,6 +4,7 @@ import { ChevronRight, CreditCard, TriangleAlert } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminPayout } from '@/api/generated/types.gen';
+import type { PayoutFilters } from '@/api/payouts';
 import type { PagedQuery } from '@/api/usePagedQuery';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
@@ -17,6 +18,7 @@ import { PayoutStatus } from './PayoutStatus';
 
 interface PayoutTableProps {
   list: PagedQuery<AdminPayout>;
+  urlFilters: PayoutFilters;
   emptyTitle: string;
   toolbar: ReactNode;
   leadingColumns?: Column<AdminPayout>[];
@@ -26,7 +28,7 @@ function CardCell({ payout: { card, sharedCardAccounts } }: { payout: AdminPayou
   const { t } = useTranslation();
   if (!card) return '—';
   return (
-    <span className="flex min-w-34 flex-wrap items-center gap-x-3 gap-y-1">
+    <span className="flex min-w-34 flex-wrap items-center gap-x-3 gap-y-1 max-xl:max-w-44">
       <RecordSummary
         title={`${t(`cardBrand.${card.brand}`)} ${card.maskedPan}`}
         caption={<span className="line-clamp-1 max-w-44 wrap-anywhere">{card.holderName}</span>}
@@ -42,6 +44,7 @@ function CardCell({ payout: { card, sharedCardAccounts } }: { payout: AdminPayou
 
 export function PayoutTable({
   list,
+  urlFilters,
   emptyTitle,
   toolbar,
   leadingColumns = [],
@@ -53,12 +56,13 @@ export function PayoutTable({
       <DataTable
         label={t('shell.pages.payouts')}
         list={list}
+        urlFilters={urlFilters}
         emptyState={
           <StateView icon={CreditCard} title={emptyTitle} text={t('payouts.emptyQueue.text')} />
         }
         toolbar={
           <>
-            <SearchFilter label={t('installers.search')} />
+            <SearchFilter label={t('general.searchByNameOrPhone')} />
             {toolbar}
           </>
         }

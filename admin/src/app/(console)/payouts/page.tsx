@@ -26,6 +26,7 @@ export default function PayoutQueuePage(): ReactNode {
     >
       <PayoutTable
         list={list}
+        urlFilters={filters}
         emptyTitle={t('payouts.emptyQueue.title')}
         leadingColumns={[selectionColumn]}
         toolbar={<BatchActions payouts={selectedPayouts} />}

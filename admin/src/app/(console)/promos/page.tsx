@@ -29,7 +29,8 @@ const STATE_TONES: Record<PromoState, Tone> = {
 
 export default function PromosPage(): ReactNode {
   const { t } = useTranslation();
-  const list = usePromos(useUrlFilters<PromoFilters>(['search', 'state']));
+  const filters = useUrlFilters<PromoFilters>(['search', 'state']);
+  const list = usePromos(filters);
   const { data: products = [] } = useAllProducts();
   const [isCreating, setIsCreating] = useState(false);
 
@@ -38,7 +39,7 @@ export default function PromosPage(): ReactNode {
       .filter(({ id }) => productIds.includes(id))
       .map(({ modelName }) => modelName);
     const percentage = (
-      <span className="rounded-xl bg-accent px-2 py-2 font-extrabold text-primary">
+      <span className="min-w-16 shrink-0 rounded-xl bg-accent p-2 text-center font-extrabold text-primary">
         +{extraPct}%
       </span>
     );
@@ -58,6 +59,7 @@ export default function PromosPage(): ReactNode {
       <DataTable
         label={t('shell.pages.promos')}
         list={list}
+        urlFilters={filters}
         emptyState={
           <StateView
             icon={BadgePercent}
@@ -79,7 +81,12 @@ export default function PromosPage(): ReactNode {
           { header: t('promos.name'), renderCell: renderSummary },
           {
             header: t('promos.period'),
-            renderCell: ({ startsAt, endsAt }) => `${formatDate(startsAt)} – ${formatDate(endsAt)}`,
+            renderCell: ({ startsAt, endsAt }) => (
+              <>
+                <span className="whitespace-nowrap">{formatDate(startsAt)} –</span>{' '}
+                <span className="whitespace-nowrap">{formatDate(endsAt)}</span>
+              </>
+            ),
           },
           {
             header: t('general.state'),

@@ -32,7 +32,9 @@ function listColumns(t: TFunction): Column<AdminServiceRequest>[] {
           title={t('serviceRequestTitle', { number })}
           href={`/service-requests/${id}`}
           caption={
-            <span className="line-clamp-2 max-w-56 wrap-anywhere xl:line-clamp-1">{problem}</span>
+            <span className="line-clamp-2 max-w-36 wrap-anywhere xl:line-clamp-1 xl:max-w-56">
+              {problem}
+            </span>
           }
         />
       ),
@@ -57,14 +59,14 @@ function listColumns(t: TFunction): Column<AdminServiceRequest>[] {
     {
       header: t('general.state'),
       renderCell: (request) => (
-        <>
+        <div className="max-xl:max-w-36">
           <RequestBadges request={request} />
           {request.installerName !== null && (
             <span className="mt-0.5 block text-sm text-text-secondary">
               {formatInstallerName(request.installerName)}
             </span>
           )}
-        </>
+        </div>
       ),
     },
     {
@@ -84,9 +86,8 @@ function listColumns(t: TFunction): Column<AdminServiceRequest>[] {
 
 export default function ServiceRequestsPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useServiceRequests(
-    useUrlFilters<ServiceRequestFilters>(['search', 'state', 'regionId', 'feeState']),
-  );
+  const filters = useUrlFilters<ServiceRequestFilters>(['search', 'state', 'regionId', 'feeState']);
+  const list = useServiceRequests(filters);
   const regionOptions = useRegionOptions();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -95,7 +96,7 @@ export default function ServiceRequestsPage(): ReactNode {
       title={t('shell.pages.service')}
       subtitle={t('service.subtitle')}
       actions={
-        <Button icon={Plus} onClick={() => setIsDialogOpen(true)}>
+        <Button variant="accent" icon={Plus} onClick={() => setIsDialogOpen(true)}>
           {t('service.add')}
         </Button>
       }
@@ -103,6 +104,7 @@ export default function ServiceRequestsPage(): ReactNode {
       <DataTable
         label={t('shell.pages.service')}
         list={list}
+        urlFilters={filters}
         columns={listColumns(t)}
         emptyState={
           <StateView

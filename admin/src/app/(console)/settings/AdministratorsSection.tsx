@@ -20,7 +20,8 @@ import { AdministratorDialog } from './AdministratorDialog';
 
 export function AdministratorsSection(): ReactNode {
   const { t } = useTranslation();
-  const list = useAdministrators(useUrlFilters<AdministratorFilters>(['search']));
+  const filters = useUrlFilters<AdministratorFilters>(['search']);
+  const list = useAdministrators(filters);
   const currentId = useCurrentAdministrator().data?.id;
   const [isAdding, setIsAdding] = useState(false);
   return (
@@ -28,7 +29,7 @@ export function AdministratorsSection(): ReactNode {
       title={t('administrators.title')}
       text={t('administrators.text')}
       actions={
-        <Button icon={UserPlus} onClick={() => setIsAdding(true)}>
+        <Button variant="accent" icon={UserPlus} onClick={() => setIsAdding(true)}>
           {t('administrators.create.action')}
         </Button>
       }
@@ -36,7 +37,8 @@ export function AdministratorsSection(): ReactNode {
       <DataTable
         label={t('administrators.title')}
         list={list}
-        toolbar={<SearchFilter label={t('administrators.search')} />}
+        urlFilters={filters}
+        toolbar={<SearchFilter label={t('general.searchByNameOrPhone')} />}
         emptyState={<StateView icon={ShieldCheck} title={t('administrators.empty')} />}
         columns={[
           {

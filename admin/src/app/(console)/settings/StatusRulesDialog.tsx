@@ -1,4 +1,4 @@
-import { MAX_BONUS_PCT } from '@mohir-usta/common/limits';
+import { MAX_BONUS_PCT, MAX_STATUS_THRESHOLD } from '@mohir-usta/common/limits';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,6 @@ import type { StatusRule } from '@/api/generated/types.gen';
 import { useUpdateStatusRules } from '@/api/statusRules';
 import { FormDialog } from '@/components/dialogs/FormDialog';
 import { IntegerField } from '@/components/form/IntegerField';
-
-const MAX_THRESHOLD = 1_000_000;
 
 export function StatusRulesDialog({
   rules,
@@ -35,7 +33,7 @@ export function StatusRulesDialog({
             <IntegerField
               name={`items.${index}.minConfirmed`}
               label={t('statusRules.minConfirmed', { level })}
-              max={MAX_THRESHOLD}
+              max={MAX_STATUS_THRESHOLD}
               readOnly={rule.level === 'bronze'}
             />
             <IntegerField

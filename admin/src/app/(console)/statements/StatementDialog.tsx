@@ -31,41 +31,38 @@ export function StatementDialog({ statement, month, onClose }: StatementDialogPr
     >
       <div className="flex flex-col gap-4">
         <StatementSummary amounts={statement} />
-        {/* DataTable would attribute an empty list to the URL filters of the page behind. */}
-        {list.query.data?.items.length === 0 ? (
-          <StateView
-            icon={ReceiptText}
-            title={t('statements.empty.title')}
-            text={t('statements.movements.emptyText')}
-          />
-        ) : (
-          <DataTable
-            label={t('statements.movements.title')}
-            list={list}
-            emptyState={null}
-            columns={[
-              {
-                header: t('statements.movements.operation'),
-                renderCell: ({ kind, title }) => (
-                  <RecordSummary title={t(`statements.movements.kinds.${kind}`)} caption={title} />
-                ),
-              },
-              {
-                header: t('statements.movements.effectiveAt'),
-                renderCell: ({ effectiveAt }) => formatDateTime(effectiveAt),
-              },
-              {
-                header: t('statements.movements.amount'),
-                isRightAligned: true,
-                renderCell: ({ amountUzs }) => (
-                  <span className={clsx(amountUzs > 0 && 'text-success')}>
-                    {formatSignedNumber(amountUzs)}
-                  </span>
-                ),
-              },
-            ]}
-          />
-        )}
+        <DataTable
+          label={t('statements.movements.title')}
+          list={list}
+          emptyState={
+            <StateView
+              icon={ReceiptText}
+              title={t('statements.empty.title')}
+              text={t('statements.movements.emptyText')}
+            />
+          }
+          columns={[
+            {
+              header: t('statements.movements.operation'),
+              renderCell: ({ kind, title }) => (
+                <RecordSummary title={t(`statements.movements.kinds.${kind}`)} caption={title} />
+              ),
+            },
+            {
+              header: t('statements.movements.effectiveAt'),
+              renderCell: ({ effectiveAt }) => formatDateTime(effectiveAt),
+            },
+            {
+              header: t('statements.movements.amount'),
+              isRightAligned: true,
+              renderCell: ({ amountUzs }) => (
+                <span className={clsx(amountUzs > 0 && 'text-success')}>
+                  {formatSignedNumber(amountUzs)}
+                </span>
+              ),
+            },
+          ]}
+        />
       </div>
     </Dialog>
   );

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useRegionOptions } from '@/api/regions';
 import { useStatements, type StatementFilters } from '@/api/statements';
 import { Avatar } from '@/components/Avatar';
-import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { RecordSummary } from '@/components/RecordSummary';
 import { StateView } from '@/components/StateView';
@@ -24,27 +23,22 @@ export function StatementTable({ filters }: { filters: StatementFilters }): Reac
   const statements = list.query.isPlaceholderData ? undefined : list.query.data?.items;
   const openStatement = statements?.find(({ id }) => id === openId);
 
-  const emptyState = (
-    <StateView
-      icon={ChartColumn}
-      title={t('statements.empty.title')}
-      text={t('statements.empty.text')}
-    />
-  );
-  // DataTable would treat the URL's `month` as a filter that matched nothing.
-  if (statements?.length === 0 && !filters.search && !filters.regionId) {
-    return <Card>{emptyState}</Card>;
-  }
-
   return (
     <>
       <DataTable
         label={t('statements.list.title')}
         list={list}
-        emptyState={emptyState}
+        urlFilters={{ search: filters.search, regionId: filters.regionId }}
+        emptyState={
+          <StateView
+            icon={ChartColumn}
+            title={t('statements.empty.title')}
+            text={t('statements.empty.text')}
+          />
+        }
         toolbar={
           <>
-            <SearchFilter label={t('statements.search')} />
+            <SearchFilter label={t('general.searchByNameOrPhone')} />
             <SelectFilter name="regionId" label={t('general.region')} options={regionOptions} />
           </>
         }
@@ -56,11 +50,7 @@ export function StatementTable({ filters }: { filters: StatementFilters }): Reac
                 title={formatInstallerName(fullName)}
                 href={`/installers/${id}`}
                 caption={regionName}
-                leading={
-                  <span className="max-xl:hidden">
-                    <Avatar fullName={fullName} />
-                  </span>
-                }
+                leading={<Avatar fullName={fullName} className="max-xl:hidden" />}
               />
             ),
           },

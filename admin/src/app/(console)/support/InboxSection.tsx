@@ -1,5 +1,5 @@
 import { formatAge } from '@mohir-usta/common/dates';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInboxThreads } from '@/api/chat';
@@ -83,7 +83,7 @@ export function InboxSection({
           isBusy={query.isFetchingNextPage}
           onClick={() => query.fetchNextPage()}
         >
-          {t('support.inbox.loadMore')}
+          {t('general.showMore')}
         </Button>
       )}
     </section>

@@ -1,5 +1,5 @@
 import { formatTime } from '@mohir-usta/common/dates';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChatMessage } from '@/api/generated/types.gen';

@@ -2,7 +2,7 @@ import { formatNumber } from '@mohir-usta/common/amounts';
 import { getErrorText } from '@mohir-usta/common/apiErrors';
 import { isTransientSendFailure } from '@mohir-usta/common/chat';
 import { MAX_CHAT_MESSAGE_LENGTH, MAX_PHOTO_BYTES } from '@mohir-usta/common/limits';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { ImagePlus, SendHorizontal, X } from 'lucide-react';
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -41,7 +41,7 @@ export default function SupportPage(): ReactNode {
               </Badge>
             )}
           </span>
-          <SearchFilter label={t('installers.search')} />
+          <SearchFilter label={t('general.searchByNameOrPhone')} />
         </>
       }
     >

@@ -5,22 +5,18 @@ import { Gift } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminGiftOrder } from '@/api/generated/types.gen';
-import { useGiftOrders, type GiftOrderFilters } from '@/api/gifts';
 import { ActorCaption } from '@/components/ActorCaption';
 import { Badge } from '@/components/Badge';
 import { RecordSummary } from '@/components/RecordSummary';
 import { StateView } from '@/components/StateView';
 import { AmountCell } from '@/components/table/AmountCell';
-import { DataTable } from '@/components/table/DataTable';
+import { DataTable, type DataTableProps } from '@/components/table/DataTable';
 import { SearchFilter } from '@/components/table/SearchFilter';
 import { Thumbnail } from '@/components/Thumbnail';
 import { HoldBadge } from '../../payouts/HoldBadge';
 import { GiftOrderActions } from './GiftOrderActions';
 
-interface GiftOrderTableProps {
-  filters: GiftOrderFilters;
-  toolbar?: ReactNode;
-}
+type GiftOrderTableProps = Pick<DataTableProps<AdminGiftOrder>, 'list' | 'toolbar' | 'urlFilters'>;
 
 function GiftOrderStatus({ order }: { order: AdminGiftOrder }): ReactNode {
   const { t } = useTranslation();
@@ -29,18 +25,17 @@ function GiftOrderStatus({ order }: { order: AdminGiftOrder }): ReactNode {
     <>
       <Badge tone={GIFT_ORDER_STATE_TONES[order.state]}>{t(`giftOrderState.${order.state}`)}</Badge>
       <ActorCaption name={order.decidedByName} time={order.decidedAt} />
-      <span className="block max-w-xs text-sm wrap-anywhere">{order.cancelReason}</span>
+      <span className="block max-w-40 text-sm wrap-anywhere xl:max-w-xs">{order.cancelReason}</span>
     </>
   );
 }
 
-export function GiftOrderTable({ filters, toolbar }: GiftOrderTableProps): ReactNode {
+export function GiftOrderTable({ toolbar, ...tableProps }: GiftOrderTableProps): ReactNode {
   const { t } = useTranslation();
-  const list = useGiftOrders(filters);
   return (
     <DataTable
+      {...tableProps}
       label={t('gifts.orders.label')}
-      list={list}
       emptyState={
         <StateView
           icon={Gift}
@@ -50,7 +45,7 @@ export function GiftOrderTable({ filters, toolbar }: GiftOrderTableProps): React
       }
       toolbar={
         <>
-          <SearchFilter label={t('installers.search')} />
+          <SearchFilter label={t('general.searchByNameOrPhone')} />
           {toolbar}
         </>
       }
@@ -60,7 +55,6 @@ export function GiftOrderTable({ filters, toolbar }: GiftOrderTableProps): React
           renderCell: ({ giftName, imageUrl }) => (
             <RecordSummary
               title={giftName}
-
               leading={<Thumbnail fileUrl={imageUrl} className="size-12 max-xl:hidden" />}
             />
           ),

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GiftOrderFilters } from '@/api/gifts';
+import { useGiftOrders, type GiftOrderFilters } from '@/api/gifts';
 import { Page } from '@/components/Page';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { GiftTabs } from '../GiftTabs';
@@ -11,13 +11,14 @@ import { GiftOrderTable } from './GiftOrderTable';
 export default function GiftOrderQueuePage(): ReactNode {
   const { t } = useTranslation();
   const filters = useUrlFilters<GiftOrderFilters>(['search']);
+  const list = useGiftOrders({ ...filters, state: 'placed' });
   return (
     <Page
       title={t('shell.pages.gifts')}
       subtitle={t('gifts.orders.queueSubtitle')}
       actions={<GiftTabs />}
     >
-      <GiftOrderTable filters={{ ...filters, state: 'placed' }} />
+      <GiftOrderTable list={list} urlFilters={filters} />
     </Page>
   );
 }

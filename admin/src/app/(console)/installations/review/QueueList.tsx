@@ -60,7 +60,7 @@ export function QueueList({ items, selectedId, query, onSelect }: QueueListProps
         <div className="p-2 text-center">
           <IconButton
             icon={ChevronsDown}
-            label={t('installations.showMore')}
+            label={t('general.showMore')}
             disabled={query.isFetching}
             onClick={() => query.fetchNextPage()}
           />

@@ -1,9 +1,7 @@
-import { getErrorText } from '@mohir-usta/common/apiErrors';
 import { CheckCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Decision, Decisions } from '@/api/installationDecisions';
-import { Notice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { StateView } from '@/components/StateView';
 import { EmptyList } from '@/components/table/EmptyList';
@@ -44,7 +42,7 @@ export function ReviewQueue({ search, decisions }: ReviewQueueProps): ReactNode 
     return (
       <QueryContent query={{ data: isComplete ? query.data : undefined, error, refetch }}>
         {() => (
-          <EmptyList>
+          <EmptyList urlFilters={{ search }}>
             <StateView
               icon={CheckCheck}
               tone="success"
@@ -58,11 +56,6 @@ export function ReviewQueue({ search, decisions }: ReviewQueueProps): ReactNode 
   }
   return (
     <>
-      {query.error && (
-        <Notice tone="pending">
-          {t('installations.queueStale')} {getErrorText(query.error)}
-        </Notice>
-      )}
       <div className="flex min-h-96 flex-1 gap-3 xl:gap-4">
         <QueueList items={items} selectedId={selectedItem.id} query={query} onSelect={selectItem} />
         <ReviewPanel

@@ -26,7 +26,7 @@ export function InstallerActions({ installer }: { installer: InstallerDetail }):
           {t(`installers.${restriction}.action`)}
         </Button>
       )}
-      {accountState !== 'active' && <ActivateButton installerId={id} />}
+      {accountState !== 'active' && <ActivateButton installer={installer} />}
 
       {openDialog === 'edit' && (
         <InstallerDialog installer={installer} onClose={() => setOpenDialog(null)} />

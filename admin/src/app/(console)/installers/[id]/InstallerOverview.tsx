@@ -10,7 +10,7 @@ import { Notice } from '@/components/Notice';
 import { StatCard } from '@/components/StatCard';
 import { TextLink } from '@/components/TextLink';
 import { AccountStateBadge } from '../AccountStateBadge';
-import { PreviousAccountsNotice } from './PreviousAccountsNotice';
+import { PreviousAccountsNotice } from '../PreviousAccountsNotice';
 
 export function InstallerOverview({ installer }: { installer: InstallerDetail }): ReactNode {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { formatInstallerName } from '@mohir-usta/common/names';
 import { useParams } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInstallations } from '@/api/installations';
 import { useInstaller } from '@/api/installers';
 import { Page } from '@/components/Page';
 import { QueryContent } from '@/components/QueryContent';
@@ -19,6 +20,7 @@ export default function InstallerPage(): ReactNode {
   const { t } = useTranslation();
   const { id } = useParams<{ id: string }>();
   const query = useInstaller(id);
+  const installationList = useInstallations({ userId: id, limit: INSTALLATION_PAGE_SIZE });
   return (
     <Page
       title={query.data ? formatInstallerName(query.data.fullName) : t('general.installer')}
@@ -31,7 +33,7 @@ export default function InstallerPage(): ReactNode {
             <InstallerOverview installer={installer} />
             <WalletSection installer={installer} />
             <Section title={t('shell.pages.installations')}>
-              <InstallationTable filters={{ userId: id, limit: INSTALLATION_PAGE_SIZE }} />
+              <InstallationTable list={installationList} />
             </Section>
           </>
         )}

@@ -12,7 +12,8 @@ import { PayoutTabs } from '../PayoutTabs';
 
 export default function PayoutHistoryPage(): ReactNode {
   const { t } = useTranslation();
-  const list = usePayouts(useUrlFilters<PayoutFilters>(['search', 'state']));
+  const filters = useUrlFilters<PayoutFilters>(['search', 'state']);
+  const list = usePayouts(filters);
   return (
     <Page
       title={t('shell.pages.payouts')}
@@ -21,6 +22,7 @@ export default function PayoutHistoryPage(): ReactNode {
     >
       <PayoutTable
         list={list}
+        urlFilters={filters}
         emptyTitle={t('payouts.emptyHistory')}
         toolbar={
           <SelectFilter

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GiftOrderFilters } from '@/api/gifts';
+import { useGiftOrders, type GiftOrderFilters } from '@/api/gifts';
 import { createOptions } from '@/components/form/Select';
 import { Page } from '@/components/Page';
 import { SelectFilter } from '@/components/table/SelectFilter';
@@ -13,6 +13,7 @@ import { GiftOrderTable } from '../GiftOrderTable';
 export default function GiftOrderHistoryPage(): ReactNode {
   const { t } = useTranslation();
   const filters = useUrlFilters<GiftOrderFilters>(['search', 'state']);
+  const list = useGiftOrders(filters);
   return (
     <Page
       title={t('shell.pages.gifts')}
@@ -20,7 +21,8 @@ export default function GiftOrderHistoryPage(): ReactNode {
       actions={<GiftTabs />}
     >
       <GiftOrderTable
-        filters={filters}
+        list={list}
+        urlFilters={filters}
         toolbar={
           <SelectFilter
             name="state"

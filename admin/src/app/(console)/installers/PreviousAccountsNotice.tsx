@@ -5,16 +5,25 @@ import { History } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreviousAccounts } from '@/api/previousAccounts';
+import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { TextLink } from '@/components/TextLink';
-import { AccountStateBadge } from '../AccountStateBadge';
+import { AccountStateBadge } from './AccountStateBadge';
 
 export function PreviousAccountsNotice({ installerId }: { installerId: string }): ReactNode {
   const { t } = useTranslation();
-  const { data: accounts = [], error } = usePreviousAccounts(installerId);
+  const { data: accounts = [], error, refetch } = usePreviousAccounts(installerId);
   if (error) {
     return (
-      <Notice tone="danger" title={t('support.previousAccounts.loadFailed')}>
+      <Notice
+        tone="danger"
+        title={t('installers.previousAccounts.loadFailed')}
+        actions={
+          <Button size="small" variant="outline" onClick={() => refetch()}>
+            {t('general.retry')}
+          </Button>
+        }
+      >
         {getErrorText(error)}
       </Notice>
     );
@@ -22,17 +31,17 @@ export function PreviousAccountsNotice({ installerId }: { installerId: string })
   if (accounts.length === 0) return null;
 
   return (
-    <Notice tone="pending" icon={History} title={t('support.previousAccounts.title')}>
+    <Notice tone="pending" icon={History} title={t('installers.previousAccounts.title')}>
       <ul>
         {accounts.map(({ id, deletedAt, confirmedCount, finalBalanceUzs, wasBlocked }) => (
           <li key={id} className="mt-1 flex flex-wrap items-center gap-x-3">
-            {t('support.previousAccounts.summary', {
+            {t('installers.previousAccounts.summary', {
               date: formatDate(deletedAt),
               confirmedCount,
               balance: formatUzs(finalBalanceUzs),
             })}
             {wasBlocked && <AccountStateBadge state="blocked" />}
-            <TextLink href={`/installers/${id}`}>{t('support.previousAccounts.open')}</TextLink>
+            <TextLink href={`/installers/${id}`}>{t('installers.previousAccounts.open')}</TextLink>
           </li>
         ))}
       </ul>
