@@ -11,7 +11,9 @@ import {
   createApprovedInstallations,
   createInstallation,
   createInstaller,
+  createInstallerWithBonus,
   createProduct,
+  createPromo,
   generateSerial,
 } from './support/factories';
 import { test } from './support/fixtures';
@@ -20,19 +22,8 @@ import { test } from './support/fixtures';
 async function createGoldInstallerWithPromo(admin) {
   const installer = await createInstaller(admin);
   const product = await createProduct(admin, { baseBonusUzs: 100_000 });
-  const installations = await Promise.all(
-    Array.from({ length: 50 }, () => createInstallation(installer, product)),
-  );
-  await Promise.all(
-    installations.map(({ id }) => admin.api.post(`/admin/installations/${id}/approve`)),
-  );
-  await admin.api.post('/admin/promos', {
-    title: 'Qishki aksiya',
-    extraPct: 10,
-    productIds: [product.id],
-    startsAt: '2020-01-01',
-    endsAt: '2099-01-01',
-  });
+  await createApprovedInstallations(admin, installer, product, 50);
+  await createPromo(admin, product, { extraPct: 10 });
   return { installer, product };
 }
 
@@ -59,13 +50,7 @@ test('acceptance 3: Gold and a promo turn 100 000 into 130 000 pending', async (
 });
 
 test("acceptance 4: another installer's approved serial is refused", async ({ admin, appPage }) => {
-  const product = await createProduct(admin);
-  const [{ serial }] = await createApprovedInstallations(
-    admin,
-    await createInstaller(admin),
-    product,
-    1,
-  );
+  const { serial } = await createInstallerWithBonus(admin);
   await openApp(appPage, await createInstaller(admin));
 
   await submitSerial(appPage, serial);

@@ -5,10 +5,12 @@ import {
   createInstallation,
   createInstaller,
   createProduct,
+  createPromo,
   generateDigits,
   SAMPLE_IMAGE_PATH,
 } from './support/factories';
 import { test } from './support/fixtures';
+import { serveEmptyList } from './support/network';
 
 test('approvals rank an installer in their region', async ({ admin, appPage }) => {
   // No other test and no demo installer has an approval in Navoiy.
@@ -49,13 +51,7 @@ test('the monthly report totals the month and shows a value on touch', async ({
 
 test('a promo leads to its models and is marked in the catalogue', async ({ admin, appPage }) => {
   const product = await createProduct(admin, { baseBonusUzs: 200_000 });
-  const promo = await admin.api.post('/admin/promos', {
-    title: `Aksiya ${generateDigits(6)}`,
-    extraPct: 3,
-    productIds: [product.id],
-    startsAt: '2025-01-01',
-    endsAt: '2099-01-31',
-  });
+  const promo = await createPromo(admin, product, { extraPct: 3, endsAt: '2099-01-31' });
   await openApp(appPage, await createInstaller(admin));
 
   await clickButton(appPage, 'Yangiliklar');
@@ -93,6 +89,8 @@ test('a news item from the editor opens in the app, with markup as text', async 
 
   await clickButton(editor, 'E’lon qilish');
   await editor.waitFor({ state: 'hidden' });
+  // Other tests' promos head the feed and could push the item out of the virtualised list.
+  await serveEmptyList(appPage, '**/v1/promos');
   await openApp(appPage, await createInstaller(admin));
   await clickButton(appPage, 'Yangiliklar');
   await appPage.getByRole('button', { name: title }).click();

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { clickButton } from './support/appActions';
+import { triggerRefetch } from './support/consolePages';
 import { createProduct, generateSerial } from './support/factories';
 import { test } from './support/fixtures';
 import {
@@ -61,7 +62,7 @@ test('a refetch keeps the open item that a colleague decided', async ({ admin, c
   await admin.api.post(`/admin/installations/${id}/approve`);
 
   const queueResponse = consolePage.waitForResponse(/review-queue/);
-  await consolePage.locator('body').dispatchEvent('visibilitychange');
+  await triggerRefetch(consolePage);
   await queueResponse;
 
   await expect(consolePage.getByText(`${serial} allaqachon ko‘rib chiqilgan`)).toBeVisible();

@@ -2,13 +2,13 @@ import { expect } from '@playwright/test';
 import { clickButton, clickTab, getScreenText, openApp } from './support/appActions';
 import { createInstaller } from './support/factories';
 import { test } from './support/fixtures';
+import { dropNextResponse } from './support/network';
 import {
   createCard,
   createFundedInstaller,
   createGift,
   createGiftOrder,
   createPayout,
-  dropNextResponse,
 } from './support/spendingFactories';
 
 async function getGiftStock(installer, gift) {

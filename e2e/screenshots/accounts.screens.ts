@@ -1,9 +1,10 @@
 import { getSmsCode } from '../support/api';
 import { clickButton } from '../support/appActions';
+import { openConsoleRoute } from '../support/consolePages';
 import { APP_URL } from '../support/environment';
 import { generateDigits } from '../support/factories';
 import { test } from '../support/fixtures';
-import { captureApp, captureConsole, DEMO_PHONES, openDemoApp } from './capture';
+import { captureApp, captureDialog, DEMO_PHONES, openDemoApp } from './capture';
 
 test('sign-up and sign-in', async ({ appPage }) => {
   const phone = `93${generateDigits(7)}`;
@@ -34,17 +35,11 @@ for (const accountState of ['pending', 'rejected', 'blocked']) {
   });
 }
 
-test('console sign-in and installers', async ({ consolePage }) => {
-  await consolePage.goto('/installers');
-  await captureConsole(consolePage, 'installers');
-  await consolePage.getByRole('searchbox').fill(DEMO_PHONES.silver);
-  await consolePage.getByRole('link', { name: 'Aziz Karimov' }).click();
-  await consolePage.getByRole('button', { name: 'Bloklash' }).waitFor();
-  await captureConsole(consolePage, 'installer');
-  await clickButton(consolePage, 'Bloklash');
-  await captureConsole(consolePage, 'installer-block');
-
-  await consolePage.context().clearCookies();
-  await consolePage.reload();
-  await captureConsole(consolePage, 'sign-in');
+test('console installer dialogs', async ({ admin, consolePage }) => {
+  await consolePage.goto('/installers?accountState=pending');
+  await captureDialog(consolePage, 'Faollashtirish', 'installer-activate');
+  await openConsoleRoute(consolePage, admin, '/installers/[id]');
+  await captureDialog(consolePage, 'Tahrirlash', 'installer-editor');
+  await captureDialog(consolePage, 'Bloklash', 'installer-block');
+  await captureDialog(consolePage, 'Balansni tuzatish', 'installer-adjustment');
 });

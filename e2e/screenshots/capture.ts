@@ -1,6 +1,8 @@
+import { expect } from '@playwright/test';
 import logins from '../../server/dev/logins.json';
 import { signInInstaller } from '../support/api';
-import { openApp } from '../support/appActions';
+import { clickButton, openApp } from '../support/appActions';
+import { waitUntilConsoleLoaded } from '../support/consolePages';
 
 const APP_VIEWPORTS = [
   { width: 320, height: 568 },
@@ -36,19 +38,66 @@ async function captureViewports(page, directory, name, viewports) {
   }
 }
 
-function waitUntilLoaded(page, role) {
-  return page.getByRole(role, { name: 'Yuklanmoqda' }).first().waitFor({ state: 'hidden' });
+function getTableOverflows(consolePage) {
+  return consolePage
+    .getByRole('table')
+    .evaluateAll((tables) =>
+      tables.map((table) => table.offsetWidth - table.parentElement.clientWidth),
+    );
+}
+
+/** Delays the matching requests. The returned function answers them, and later ones, with 500. */
+async function holdRequests(page, urlPattern) {
+  let failRequests;
+  const failure = new Promise((resolve) => (failRequests = resolve));
+  await page.route(urlPattern, async (route) => {
+    await failure;
+    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
+  });
+  return failRequests;
+}
+
+/** Passes each value of the matching JSON responses through `transformValue(key, value)`. */
+export function transformResponses(page, urlPattern, transformValue) {
+  return page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ json: JSON.parse(await response.text(), transformValue) });
+  });
 }
 
 export async function captureApp(appPage, name) {
-  await waitUntilLoaded(appPage, 'progressbar');
+  await appPage
+    .getByRole('progressbar', { name: 'Yuklanmoqda' })
+    .first()
+    .waitFor({ state: 'hidden' });
   await captureViewports(appPage, 'app', name, APP_VIEWPORTS);
 }
 
+/** Also fails the test if a table scrolls sideways at the narrower width. */
 export async function captureConsole(consolePage, name) {
-  await consolePage.getByRole('heading').first().waitFor();
-  await waitUntilLoaded(consolePage, 'status');
+  await consolePage.setViewportSize(CONSOLE_VIEWPORTS[0]);
+  await waitUntilConsoleLoaded(consolePage);
+  const overflowPixels = Math.max(0, ...(await getTableOverflows(consolePage)));
+  expect.soft(overflowPixels, `table overflow in ${name}`).toBe(0);
   await captureViewports(consolePage, 'console', name, CONSOLE_VIEWPORTS);
+}
+
+/** Opens a console dialog with the first button named `buttonName`, captures it and closes it. */
+export async function captureDialog(consolePage, buttonName, name) {
+  await consolePage.getByRole('button', { name: buttonName, exact: true }).first().click();
+  await captureConsole(consolePage, name);
+  await clickButton(consolePage.getByRole('dialog').last(), 'Yopish');
+}
+
+/** Captures a console page loading and failed. `urlPattern` matches its main request. */
+export async function captureConsoleFailure(consolePage, name, urlPattern, path) {
+  const failRequests = await holdRequests(consolePage, urlPattern);
+  await consolePage.goto(path);
+  await consolePage.getByRole('heading').first().waitFor();
+  await captureViewports(consolePage, 'console', `${name}-loading`, CONSOLE_VIEWPORTS);
+
+  failRequests();
+  await captureConsole(consolePage, `${name}-error`);
 }
 
 export async function openDemoApp(appPage, phone = DEMO_PHONES.silver, extraQuery) {
@@ -60,16 +109,11 @@ export async function openDemoApp(appPage, phone = DEMO_PHONES.silver, extraQuer
 
 /** Captures a screen loading, failed, loaded and offline. `urlPattern` matches its main request. */
 export async function captureQueryStates(appPage, name, urlPattern, openScreen) {
-  let releaseRequest;
-  const requestReleased = new Promise((resolve) => (releaseRequest = resolve));
-  await appPage.route(urlPattern, async (route) => {
-    await requestReleased;
-    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
-  });
+  const failRequests = await holdRequests(appPage, urlPattern);
   await openScreen();
   await captureViewports(appPage, 'app', `${name}-loading`, APP_VIEWPORTS);
 
-  releaseRequest();
+  failRequests();
   await captureApp(appPage, `${name}-error`);
 
   await appPage.unroute(urlPattern);

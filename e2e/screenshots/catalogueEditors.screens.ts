@@ -1,6 +1,5 @@
-import { clickButton } from '../support/appActions';
 import { test } from '../support/fixtures';
-import { captureConsole } from './capture';
+import { captureDialog } from './capture';
 
 const EDITOR_BUTTON_BY_PAGE = {
   catalogue: 'Model qo‘shish',
@@ -11,8 +10,6 @@ const EDITOR_BUTTON_BY_PAGE = {
 for (const [pageName, buttonName] of Object.entries(EDITOR_BUTTON_BY_PAGE)) {
   test(pageName, async ({ consolePage }) => {
     await consolePage.goto(`/${pageName}`);
-    await captureConsole(consolePage, pageName);
-    await clickButton(consolePage, buttonName);
-    await captureConsole(consolePage, `${pageName}-editor`);
+    await captureDialog(consolePage, buttonName, `${pageName}-editor`);
   });
 }

@@ -1,4 +1,5 @@
 import {
+  addPhoto,
   addPhotoAndSubmit,
   clickButton,
   clickTab,
@@ -41,8 +42,7 @@ test('no installations and no permissions', async ({ appPage }) => {
   await clickButton(appPage, 'Qo‘lda kiritish');
   await clickButton(appPage, 'Yuborish');
   await captureApp(appPage, 'scan-form-invalid');
-  await clickButton(appPage, 'Surat qo‘shish');
-  await clickButton(appPage, 'Suratga olish');
+  await addPhoto(appPage);
   await captureApp(appPage, 'scan-photos-denied');
 });
 
@@ -51,8 +51,7 @@ test('scan', async ({ admin, appPage }) => {
   await clickTab(appPage, 'Skaner');
   await captureApp(appPage, 'scan-camera');
   await clickButton(appPage, 'Sample barcode');
-  await clickButton(appPage, 'Surat qo‘shish');
-  await clickButton(appPage, 'Suratga olish');
+  await addPhoto(appPage);
   await captureApp(appPage, 'scan-form');
   await clickButton(appPage, /^Model:/);
   await captureApp(appPage, 'scan-models');

@@ -1,6 +1,12 @@
 import { clickButton, clickTab, openApp } from '../support/appActions';
-import { createApprovedInstallations, createInstaller, createProduct } from '../support/factories';
+import {
+  createApprovedInstallations,
+  createInstaller,
+  createProduct,
+  createPromo,
+} from '../support/factories';
 import { test } from '../support/fixtures';
+import { serveEmptyList } from '../support/network';
 import {
   captureApp,
   captureConsole,
@@ -12,12 +18,6 @@ import {
 
 const LONG_TITLE =
   'Qoraqalpog‘iston Respublikasi va Xorazm viloyati ustalari uchun Navro‘z bayrami aksiyasi';
-
-function serveEmptyList(page, urlPattern) {
-  return page.route(urlPattern, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
-}
 
 async function serveLongLeaderboard(route) {
   const { items, currentUserEntry } = await (await route.fetch()).json();
@@ -120,14 +120,7 @@ test('long names and one installation of 125 000 000', async ({ admin, appPage }
     baseBonusUzs: 125_000_000,
   });
   await createApprovedInstallations(admin, installer, product, 1);
-  const today = new Date().toISOString();
-  const promo = await admin.api.post('/admin/promos', {
-    title: LONG_TITLE,
-    extraPct: 5,
-    productIds: [product.id],
-    startsAt: today,
-    endsAt: today,
-  });
+  const promo = await createPromo(admin, product, { title: LONG_TITLE, extraPct: 5 });
   await openApp(appPage, installer);
 
   await appPage.route('**/v1/leaderboard*', serveLongLeaderboard);
@@ -150,8 +143,6 @@ test('long names and one installation of 125 000 000', async ({ admin, appPage }
 test('news in the console', async ({ consolePage }) => {
   await consolePage.goto('/news');
   const row = consolePage.getByRole('row', { name: 'Premium uchun' });
-  await row.waitFor();
-  await captureConsole(consolePage, 'news');
   await clickButton(row, 'E’londan olish');
   await captureConsole(consolePage, 'news-unpublish');
   await clickButton(consolePage, 'Bekor qilish');
@@ -164,8 +155,4 @@ test('news in the console', async ({ consolePage }) => {
   await clickButton(consolePage, 'Yangilik qo‘shish');
   await clickButton(consolePage.getByRole('dialog'), 'E’lon qilish');
   await captureConsole(consolePage, 'news-editor-invalid');
-
-  await serveEmptyList(consolePage, '**/v1/admin/news*');
-  await consolePage.reload();
-  await captureConsole(consolePage, 'news-empty');
 });

@@ -1,4 +1,5 @@
 import { clickButton } from '../support/appActions';
+import { triggerRefetch } from '../support/consolePages';
 import { generateDigits } from '../support/factories';
 import { test } from '../support/fixtures';
 import { chooseImportFile, openQueue, waitUntilReviewable } from '../support/reviewQueue';
@@ -11,32 +12,6 @@ const DEMO_SERIAL_BY_FLAG = {
   promo: 'ST100A2650458',
   cluster: 'ST50A2650300',
 };
-
-const LIST_PAGES = [
-  { name: 'review', path: '/installations/review', urlPattern: /admin\/review-queue/ },
-  { name: 'installation-list', path: '/installations', urlPattern: /admin\/installations/ },
-  { name: 'factory-serials', path: '/factory-serials', urlPattern: /admin\/factory-serials/ },
-];
-
-for (const { name, path, urlPattern } of LIST_PAGES) {
-  test(`${name} states`, async ({ consolePage }) => {
-    await consolePage.goto(path);
-    await captureConsole(consolePage, name);
-
-    const heldRoute = new Promise((resolve) => consolePage.route(urlPattern, resolve));
-    await consolePage.reload();
-    const route = await heldRoute;
-    await consolePage.screenshot({ path: `screenshots/console-1440/${name}-loading.png` });
-    await route.abort();
-    await captureConsole(consolePage, `${name}-error`);
-
-    await consolePage.route(urlPattern, (retry) =>
-      retry.fulfill({ json: { items: [], nextCursor: null } }),
-    );
-    await clickButton(consolePage, 'Qayta urinish');
-    await captureConsole(consolePage, `${name}-empty`);
-  });
-}
 
 test('review dialogs and photo tools', async ({ consolePage }) => {
   await consolePage.goto('/installations/review?search=PR80A2654417');
@@ -83,7 +58,7 @@ test('conflicts, a failed decision and a long name', async ({ admin, consolePage
   await clickButton(consolePage, 'Yopish');
 
   await admin.api.post(`/admin/installations/${third.id}/approve`);
-  await consolePage.locator('body').dispatchEvent('visibilitychange');
+  await triggerRefetch(consolePage);
   await consolePage.getByRole('button', { name: 'Keyingisiga o‘tish' }).waitFor();
   await captureConsole(consolePage, 'review-already-decided');
 });

@@ -1,6 +1,7 @@
-import { clickButton, clickTab } from '../support/appActions';
+import { addPhoto, clickButton, clickTab } from '../support/appActions';
 import { createInstaller } from '../support/factories';
 import { test } from '../support/fixtures';
+import { serveEmptyList } from '../support/network';
 import { clickTake, createServiceRequest } from '../support/serviceRequests';
 import {
   captureApp,
@@ -47,8 +48,7 @@ test('taken request', async ({ appPage }) => {
   await clickButton(appPage, 'Yakunlash');
   await clickButton(appPage, 'Yuborish');
   await captureApp(appPage, 'service-complete-invalid');
-  await clickButton(appPage, 'Surat qo‘shish');
-  await clickButton(appPage, 'Suratga olish');
+  await addPhoto(appPage);
   await appPage.getByLabel('Izoh').fill('Termostat almashtirildi');
   await appPage.context().setOffline(true);
   await captureApp(appPage, 'service-complete-offline');
@@ -103,9 +103,7 @@ test('notifications', async ({ appPage }) => {
 });
 
 test('no requests and no notifications', async ({ appPage }) => {
-  await appPage.route(/\/notifications$/, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
+  await serveEmptyList(appPage, /\/notifications$/);
   await openDemoApp(appPage, DEMO_PHONES.empty);
   await clickButton(appPage, /^Bildirishnomalar/);
   await captureApp(appPage, 'notifications-empty');
@@ -118,7 +116,6 @@ test('no requests and no notifications', async ({ appPage }) => {
 
 test('console service requests', async ({ consolePage }) => {
   await consolePage.goto('/service-requests');
-  await captureConsole(consolePage, 'service-requests');
   await clickButton(consolePage, 'Buyurtma qo‘shish');
   await captureConsole(consolePage, 'service-request-editor');
   await consolePage.getByLabel('Koordinatalar').fill('https://maps.app.goo.gl/Ab12');

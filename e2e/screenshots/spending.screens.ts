@@ -1,11 +1,7 @@
 import { clickButton, clickTab, openApp } from '../support/appActions';
 import { test } from '../support/fixtures';
-import {
-  createCard,
-  createFundedInstaller,
-  createGift,
-  dropNextResponse,
-} from '../support/spendingFactories';
+import { dropNextResponse, serveEmptyList } from '../support/network';
+import { createCard, createFundedInstaller, createGift } from '../support/spendingFactories';
 import { captureApp, captureQueryStates, DEMO_PHONES, LONG_NAME, openDemoApp } from './capture';
 
 const ROW_NAME_BY_SCREENSHOT = {
@@ -88,9 +84,7 @@ test('gift market and orders', async ({ appPage }) => {
 });
 
 test('spending without a balance, cards or gifts', async ({ appPage }) => {
-  await appPage.route(/\/gifts$/, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
+  await serveEmptyList(appPage, /\/gifts$/);
   await openDemoApp(appPage, DEMO_PHONES.empty);
   await clickTab(appPage, 'Hamyon');
   await clickButton(appPage, 'Kartalarim');

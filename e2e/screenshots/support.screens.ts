@@ -1,24 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import { signInInstaller } from '../support/api';
-import { clickButton, clickTab, openApp } from '../support/appActions';
+import { addPhoto, clickButton, clickTab, openApp } from '../support/appActions';
 import { APP_URL } from '../support/environment';
 import { createInstaller, SAMPLE_IMAGE_PATH } from '../support/factories';
 import { test } from '../support/fixtures';
-import { captureApp, captureConsole, captureQueryStates, LONG_NAME, openDemoApp } from './capture';
+import { createFundedInstaller } from '../support/spendingFactories';
+import {
+  captureApp,
+  captureConsole,
+  captureDialog,
+  captureQueryStates,
+  LONG_NAME,
+  openDemoApp,
+} from './capture';
 
 async function openChat(appPage) {
   await clickTab(appPage, 'Yana');
   await clickButton(appPage, /^Yordam/);
-}
-
-async function createRichInstaller(admin) {
-  const installer = await createInstaller(admin, { fullName: LONG_NAME });
-  await admin.api.post(`/admin/users/${installer.id}/adjustments`, {
-    clientId: randomUUID(),
-    amountUzs: 125_000_000,
-    reason: 'Yillik mukofot',
-  });
-  return installer;
 }
 
 test('More, the profile and the chat', async ({ appPage }) => {
@@ -49,8 +46,7 @@ test('unsent messages', async ({ admin, appPage }) => {
   await captureApp(appPage, 'chat-empty');
   const messageInput = appPage.getByRole('textbox', { name: 'Xabar' });
   await messageInput.fill('Yorliqdagi shtrix-kod o‘qilmayapti.');
-  await clickButton(appPage, 'Surat qo‘shish');
-  await clickButton(appPage, 'Suratga olish');
+  await addPhoto(appPage);
   await captureApp(appPage, 'chat-draft');
 
   await appPage.route(/chat\/images/, (route) =>
@@ -75,7 +71,7 @@ test('the rules and the policy', async ({ appPage }) => {
 });
 
 test('account deletion', async ({ admin, appPage }) => {
-  await openApp(appPage, await createRichInstaller(admin));
+  await openApp(appPage, await createFundedInstaller(admin, 125_000_000, { fullName: LONG_NAME }));
   await clickTab(appPage, 'Yana');
   await captureApp(appPage, 'more-long-name');
   await captureQueryStates(appPage, 'delete-account', /deletion-preview/, () =>
@@ -94,17 +90,16 @@ test('account deletion', async ({ admin, appPage }) => {
 
 test('the inbox', async ({ consolePage }) => {
   await consolePage.goto('/support');
-  await captureConsole(consolePage, 'support');
   await clickButton(consolePage, /^Anvar Sobirov/);
   await captureConsole(consolePage, 'support-thread');
   await clickButton(consolePage, 'Suratni ochish');
   await captureConsole(consolePage, 'support-image');
-  await consolePage.goto('/privacy');
-  await captureConsole(consolePage, 'privacy');
 });
 
 test('an earlier account and a failed reply', async ({ admin, consolePage }) => {
-  const { id, phone, api, regionId } = await createRichInstaller(admin);
+  const { id, phone, api, regionId } = await createFundedInstaller(admin, 125_000_000, {
+    fullName: LONG_NAME,
+  });
   await admin.api.post(`/admin/users/${id}/block`, { reason: 'Soxta surat' });
   await api.delete('/me');
   const installer = await signInInstaller(phone, { fullName: LONG_NAME, regionId });
@@ -115,6 +110,7 @@ test('an earlier account and a failed reply', async ({ admin, consolePage }) => 
   await consolePage.goto(`/installers/${installer.id}`);
   await consolePage.getByText('Avvalgi hisobni ochish').waitFor();
   await captureConsole(consolePage, 'installer-previous-account');
+  await captureDialog(consolePage, 'Faollashtirish', 'installer-activate-previous-account');
 
   await consolePage.getByRole('link', { name: 'Yozishmani ochish' }).click();
   await consolePage.getByRole('textbox', { name: 'Javob' }).fill('Assalomu alaykum!');

@@ -11,11 +11,16 @@ export function buildAdministratorInput(overrides = {}) {
   };
 }
 
+/** Returns the new administrator with its `password`. */
+export async function createAdministrator(admin, overrides) {
+  const input = buildAdministratorInput(overrides);
+  return { ...(await admin.api.post('/admin/administrators', input)), password: input.password };
+}
+
 /** Returns the credentials of a new administrator, whose session replaces that of the page. */
 export async function switchToNewAdministrator(admin, consolePage) {
-  const input = buildAdministratorInput();
-  await admin.api.post('/admin/administrators', input);
-  const { cookie } = await signInAdmin(input);
+  const { phone, password } = await createAdministrator(admin);
+  const { cookie } = await signInAdmin({ phone, password });
   await consolePage.context().addCookies([{ ...cookie, url: CONSOLE_ORIGIN }]);
-  return input;
+  return { phone, password };
 }

@@ -29,10 +29,14 @@ export function clickTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
-/** Starts on the Scan form with its serial filled in. */
-export async function addPhotoAndSubmit(appPage) {
+export async function addPhoto(appPage) {
   await clickButton(appPage, 'Surat qo‘shish');
   await clickButton(appPage, 'Suratga olish');
+}
+
+/** Starts on the Scan form with its serial filled in. */
+export async function addPhotoAndSubmit(appPage) {
+  await addPhoto(appPage);
   await appPage.getByText('Seriya raqamidan aniqlandi').waitFor();
   await clickButton(appPage, 'Yuborish');
 }

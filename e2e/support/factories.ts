@@ -49,11 +49,31 @@ export function createInstallation(installer, product) {
   return installer.api.post('/installations', form);
 }
 
-export function createApprovedInstallations(admin, installer, product, installationCount) {
-  return Promise.all(
-    Array.from({ length: installationCount }, async () => {
-      const { id } = await createInstallation(installer, product);
-      return admin.api.post(`/admin/installations/${id}/approve`);
-    }),
+/** Submits all before the first approval, so that every bonus has the same status level. */
+export async function createApprovedInstallations(admin, installer, product, installationCount) {
+  const installations = await Promise.all(
+    Array.from({ length: installationCount }, () => createInstallation(installer, product)),
   );
+  return Promise.all(
+    installations.map(({ id }) => admin.api.post(`/admin/installations/${id}/approve`)),
+  );
+}
+
+/** Returns a new installer and the serial of its approved installation with a bonus of 100 000. */
+export async function createInstallerWithBonus(admin) {
+  const installer = await createInstaller(admin);
+  const product = await createProduct(admin, { baseBonusUzs: 100_000 });
+  const [{ serial }] = await createApprovedInstallations(admin, installer, product, 1);
+  return { installer, serial };
+}
+
+export function createPromo(admin, product, overrides) {
+  return admin.api.post('/admin/promos', {
+    title: `Aksiya ${generateDigits(6)}`,
+    extraPct: 10,
+    productIds: [product.id],
+    startsAt: '2020-01-01',
+    endsAt: '2099-01-31',
+    ...overrides,
+  });
 }

@@ -3,6 +3,8 @@ import logins from '../../server/dev/logins.json';
 import { signInAdmin } from './api';
 import { CONSOLE_ORIGIN } from './environment';
 
+const PHONE_OPTIONS = { viewport: { width: 390, height: 844 } };
+
 /** The browser itself logs these for a refused request or a lost connection, which tests cause. */
 const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
@@ -27,8 +29,10 @@ export const test = baseTest.extend({
   admin: [async ({}, runTests) => runTests(await signInAdmin(logins.admin)), { scope: 'worker' }],
 
   /** A phone-sized page; `openApp` loads the app into it. */
-  appPage: ({ browser }, runTest) =>
-    runWithPage(browser, { viewport: { width: 390, height: 844 } }, runTest),
+  appPage: ({ browser }, runTest) => runWithPage(browser, PHONE_OPTIONS, runTest),
+
+  /** Another installer's phone. */
+  secondAppPage: ({ browser }, runTest) => runWithPage(browser, PHONE_OPTIONS, runTest),
 
   /** A desktop page that is signed in to the console. */
   consolePage: ({ browser, admin }, runTest) =>

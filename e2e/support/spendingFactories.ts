@@ -50,12 +50,3 @@ export function createGiftOrder(installer, gift) {
     costUzs: gift.costUzs,
   });
 }
-
-/** Lets the next matching request reach the server, and discards its response. */
-export function dropNextResponse(page, urlPattern) {
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
-  return page.route(urlPattern, dropResponse, { times: 1 });
-}
