@@ -21,6 +21,7 @@ export function Page({ title, subtitle, parent, actions, children }: PageProps):
         {parent && (
           <Link
             href={parent.href}
+            prefetch={false}
             aria-label={parent.label}
             title={parent.label}
             className="-ml-2 rounded-xl p-2 hover:bg-divider"

@@ -16,6 +16,7 @@ export function PageTabs({ label, tabs }: PageTabsProps): ReactNode {
         <Link
           key={tab.href}
           href={tab.href}
+          prefetch={false}
           aria-current={tab.href === pathname ? 'page' : undefined}
           className="grid place-items-center rounded-[10px] px-3.5 text-sm font-semibold text-text-secondary aria-[current]:bg-primary aria-[current]:text-on-primary"
         >

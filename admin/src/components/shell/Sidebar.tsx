@@ -28,6 +28,7 @@ function SidebarLink({
   return (
     <Link
       href={href}
+      prefetch={false}
       aria-current={isCurrent ? 'page' : undefined}
       className="flex h-9.5 items-center gap-3 rounded-xl px-3 text-[0.875rem] font-semibold text-neutral hover:bg-divider aria-[current]:bg-primary aria-[current]:text-on-primary"
     >
