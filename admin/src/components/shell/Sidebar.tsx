@@ -77,9 +77,7 @@ export function Sidebar({ administrator }: { administrator: CurrentAdministrator
       </nav>
       <div className="flex items-center gap-2.5 border-t p-3">
         <Avatar fullName={administrator.fullName} />
-        <span className="line-clamp-2 flex-1 text-sm font-semibold wrap-anywhere">
-          {administrator.fullName}
-        </span>
+        <span className="line-clamp-2 flex-1 text-sm font-semibold">{administrator.fullName}</span>
         <IconButton
           icon={LogOut}
           label={t('shell.signOut')}

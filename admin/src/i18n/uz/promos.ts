@@ -9,7 +9,7 @@ export const promos = {
   period: 'Muddati',
   startsAt: 'Birinchi kun',
   endsAt: 'Oxirgi kun',
-  endsAtHint: 'Toshkent vaqti bilan kun oxirigacha.',
+  endsAtHint: '{{day}}, Toshkent vaqti bilan kun oxirigacha',
   endBeforeStart: 'Oxirgi kun birinchi kundan oldin bo‘lmasin',
   products: 'Modellar',
   productsRequired: 'Kamida bitta modelni tanlang',

@@ -1,7 +1,7 @@
-import { getTashkentDay } from '@mohir-usta/common/dates';
+import { formatDate, getTashkentDay } from '@mohir-usta/common/dates';
 import { MAX_BONUS_PCT, MAX_NAME_LENGTH } from '@mohir-usta/common/limits';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Promo, PromoInput } from '@/api/generated/types.gen';
 import { useSavePromo } from '@/api/promos';
@@ -20,10 +20,16 @@ function createDefaultValues(promo: Promo | undefined): Partial<PromoInput> {
   };
 }
 
+/** The browser orders day and month by its own language, so a hint repeats the day in words. */
+function formatTypedDay(day: string): string {
+  return /^\d{4}-/.test(day) ? formatDate(day) : '';
+}
+
 export function PromoDialog({ promo, onClose }: { promo?: Promo; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { mutateAsync: savePromo } = useSavePromo(promo?.id);
   const form = useForm<PromoInput>({ defaultValues: createDefaultValues(promo) });
+  const [startsAt, endsAt] = useWatch({ control: form.control, name: ['startsAt', 'endsAt'] });
   return (
     <FormDialog
       form={form}
@@ -36,12 +42,17 @@ export function PromoDialog({ promo, onClose }: { promo?: Promo; onClose(): void
       <div className="grid grid-cols-2 gap-4">
         <TextField name="title" label={t('promos.name')} maxLength={MAX_NAME_LENGTH} />
         <IntegerField name="extraPct" label={t('promos.extraPct')} min={1} max={MAX_BONUS_PCT} />
-        <TextField name="startsAt" type="date" label={t('promos.startsAt')} />
+        <TextField
+          name="startsAt"
+          type="date"
+          label={t('promos.startsAt')}
+          hint={formatTypedDay(startsAt)}
+        />
         <TextField
           name="endsAt"
           type="date"
           label={t('promos.endsAt')}
-          hint={t('promos.endsAtHint')}
+          hint={endsAt && t('promos.endsAtHint', { day: formatTypedDay(endsAt) })}
           validate={(day) => day >= form.getValues('startsAt') || t('promos.endBeforeStart')}
         />
       </div>
