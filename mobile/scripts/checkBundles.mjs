@@ -1,19 +1,30 @@
-// Fails if an exported production bundle contains a module from dev/ or test/.
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+// Prints the size of each exported production bundle, and fails if one contains dev/ or test/.
+import { readFileSync, statSync } from 'node:fs';
+
+function resolveExportPath(relativePath) {
+  return new URL(`../dist/${relativePath}`, import.meta.url);
+}
+
+function readExportJson(relativePath) {
+  return JSON.parse(readFileSync(resolveExportPath(relativePath), 'utf8'));
+}
 
 for (const platform of ['android', 'ios']) {
-  const bundleDirectory = path.join(import.meta.dirname, '../dist/_expo/static/js', platform);
-  const sourceMapName = readdirSync(bundleDirectory).find((fileName) => fileName.endsWith('.map'));
-  const { sources } = JSON.parse(readFileSync(path.join(bundleDirectory, sourceMapName), 'utf8'));
+  const { bundle, assets } = readExportJson('metadata.json').fileMetadata[platform];
+  const { sources } = readExportJson(`${bundle}.map`);
 
-  const ownSources = sources.filter((source) => !source.includes('node_modules'));
-  if (!ownSources.some((source) => source.endsWith('mobile/src/App.tsx'))) {
-    throw new Error(`The ${platform} source map does not list mobile/src/App.tsx`);
+  if (!sources.includes('/mobile/src/App.tsx')) {
+    throw new Error(`The ${platform} source map does not list /mobile/src/App.tsx`);
   }
-  const forbiddenSources = ownSources.filter((source) => /mobile\/(dev|test)\//.test(source));
+  const forbiddenSources = sources.filter((source) => /^\/mobile\/(dev|test)\//.test(source));
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
   }
-  console.log(`The ${platform} bundle has ${sources.length} modules, none from dev/ or test/`);
+
+  const filePaths = new Set([bundle, ...assets.map((asset) => asset.path)]);
+  const byteCount = [...filePaths].reduce(
+    (sum, filePath) => sum + statSync(resolveExportPath(filePath)).size,
+    0,
+  );
+  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of bytecode and assets`);
 }
