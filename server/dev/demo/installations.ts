@@ -53,7 +53,7 @@ async function loadInstallerHistory(
     const progress =
       (unitIndex + getSeededFraction(`age:${installerIndex}:${unitIndex}`)) / approvedCount;
     // The exponent makes recent weeks the busiest, as in a growing program.
-    const ageDays = 0.4 + HISTORY_DAYS * (1 - progress) ** 2.5;
+    const ageDays = 0.4 + HISTORY_DAYS * (1 - progress) ** 1.4;
     const { id } = await submitDemoInstallation(demo, installerIndex, unitIndex, ageDays);
     await approveInstallation(createPastContext(context, ageDays - REVIEW_DELAY_DAYS), adminId, id);
   }

@@ -37,7 +37,13 @@ export function createBonusBreakdown(
   terms: Pick<BonusBreakdown, 'bonusBase' | 'statusLevel' | 'statusPct'>,
   promo: PromoTerms | undefined,
 ): BonusBreakdown {
-  const factors = { ...terms, promoTitle: promo?.title ?? null, promoPct: promo?.extraPct ?? 0 };
-  const bonusTotal = calculateBonus(factors);
-  return { ...factors, bonusTotal, ...splitBonus({ ...terms, bonusTotal }) };
+  const promoPct = promo?.extraPct ?? 0;
+  const bonusTotal = calculateBonus({ promoPct, ...terms });
+  return {
+    promoTitle: promo?.title ?? null,
+    promoPct,
+    bonusTotal,
+    ...terms,
+    ...splitBonus({ bonusTotal, ...terms }),
+  };
 }

@@ -1,11 +1,20 @@
-import { Product } from '../../models/Product.js';
+import { selectRows } from '../../database/queries.js';
 import type { StatusLevel } from '../../models/StatusRule.js';
-import type { CatalogueProduct } from '../../schemas/products.js';
+import type { CatalogueProduct, ProductView } from '../../schemas/products.js';
 import type { PromoView } from '../../schemas/promos.js';
 import type { ServiceContext } from '../ServiceContext.js';
 import { calculateBonus, createBonusBreakdown, findBestPromo } from './bonus.js';
+import { PRODUCT_COLUMNS } from './products.js';
 import { listUnexpiredPromos } from './promoQueries.js';
-import { getStatusPctByLevel } from './statusRules.js';
+
+interface ProductRow extends ProductView {
+  statusPctByLevel: Record<StatusLevel, number>;
+}
+
+const SELECT_ACTIVE_PRODUCTS = `
+  SELECT ${PRODUCT_COLUMNS},
+    (SELECT json_object_agg(level, bonus_multiplier_pct) FROM status_rules) AS "statusPctByLevel"
+  FROM products WHERE active ORDER BY price_uzs, model_name`;
 
 function findNextPromoBoundary(promos: PromoView[], productId: string): Date | null {
   const boundaryTimes = promos
@@ -20,14 +29,11 @@ export async function listCatalogue(
   statusLevel: StatusLevel,
 ): Promise<CatalogueProduct[]> {
   const now = context.clock.getTime();
-  const [products, promos, statusPctByLevel] = await Promise.all([
-    Product.findAll({ where: { active: true }, order: ['priceUzs', 'modelName'], raw: true }),
-    listUnexpiredPromos(now),
-    getStatusPctByLevel(),
-  ]);
+  const products = await selectRows<ProductRow>(SELECT_ACTIVE_PRODUCTS);
+  const promos = await listUnexpiredPromos(now);
 
   return products.map((product) => {
-    const bonusBase = product.baseBonusUzs;
+    const { baseBonusUzs: bonusBase, statusPctByLevel } = product;
     const calculateLevelBonus = (level: StatusLevel): number =>
       calculateBonus({ bonusBase, statusPct: statusPctByLevel[level], promoPct: 0 });
     const breakdown = createBonusBreakdown(
@@ -35,13 +41,13 @@ export async function listCatalogue(
       findBestPromo(promos, product.id, now),
     );
     return {
-      ...product,
       bonusByStatus: {
         bronze: calculateLevelBonus('bronze'),
         silver: calculateLevelBonus('silver'),
         gold: calculateLevelBonus('gold'),
       },
-      expectedBonus: { ...breakdown, expiresAt: findNextPromoBoundary(promos, product.id) },
+      expectedBonus: { expiresAt: findNextPromoBoundary(promos, product.id), ...breakdown },
+      ...product,
     };
   });
 }

@@ -10,6 +10,9 @@ import { describeChanges } from '../audit/describeChanges.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import type { ServiceContext } from '../ServiceContext.js';
 
+export const PRODUCT_COLUMNS = `id, series, model_name AS "modelName", serial_prefix AS "serialPrefix",
+  price_uzs AS "priceUzs", base_bonus_uzs AS "baseBonusUzs", active`;
+
 function rethrowPrefixConflict(error: unknown): never {
   if (!isUniqueViolation(error, 'products_serial_prefix_key')) throw error;
   throw new ApiError(
@@ -22,9 +25,7 @@ export function listProducts(query: ProductQuery): Promise<Page<ProductView>> {
   const { search, series, state } = query;
   return selectPage<ProductView & { createdAt: Date }>(
     {
-      select: `SELECT id, series, model_name AS "modelName", serial_prefix AS "serialPrefix",
-        price_uzs AS "priceUzs", base_bonus_uzs AS "baseBonusUzs", active, created_at AS "createdAt"
-        FROM products`,
+      select: `SELECT ${PRODUCT_COLUMNS}, created_at AS "createdAt" FROM products`,
       where: `($series::text IS NULL OR series = $series)
         AND ($state::text IS NULL OR active = ($state = 'active'))
         AND ($textPattern::text IS NULL OR serial_prefix LIKE $serialPattern

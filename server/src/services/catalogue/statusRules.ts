@@ -1,4 +1,4 @@
-import { selectRow, selectRows } from '../../database/queries.js';
+import { selectRows } from '../../database/queries.js';
 import { runInTransaction } from '../../database/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { STATUS_LEVELS, StatusRule, type StatusLevel } from '../../models/StatusRule.js';
@@ -13,11 +13,9 @@ export function listStatusRules(): Promise<StatusRuleView[]> {
   return StatusRule.findAll({ order: ['minConfirmed'], raw: true });
 }
 
-export async function getStatusPctByLevel(): Promise<Record<StatusLevel, number>> {
-  const { statusPctByLevel } = await selectRow<{ statusPctByLevel: Record<StatusLevel, number> }>(
-    'SELECT json_object_agg(level, bonus_multiplier_pct) AS "statusPctByLevel" FROM status_rules',
-  );
-  return statusPctByLevel;
+export async function getStatusPct(level: StatusLevel): Promise<number> {
+  const rule = await StatusRule.findByPk(level, { rejectOnEmpty: true });
+  return rule.bonusMultiplierPct;
 }
 
 /** Derives the level of one installer, or of all without `userId`. The rows must be locked. */

@@ -17,7 +17,6 @@ import { createFraudFlags } from '../fraud/createFraudFlags.js';
 import { listFraudEvidence } from '../fraud/listFraudEvidence.js';
 import {
   INSTALLATION_COLUMNS,
-  INSTALLATION_TABLES,
   presentInstallation,
   type InstallationRow,
 } from './installationQueries.js';
@@ -85,7 +84,7 @@ export async function listAdminInstallations(
   >(
     {
       select: `SELECT ${INSTALLATION_COLUMNS}, u.full_name AS "installerName", r.name_uz AS "regionName"
-        FROM ${INSTALLATION_TABLES} JOIN users u ON u.id = i.user_id JOIN regions r ON r.id = u.region_id`,
+        FROM installations i JOIN users u ON u.id = i.user_id JOIN regions r ON r.id = u.region_id`,
       where: '($matchingIds::uuid[] IS NULL OR i.id = ANY($matchingIds))',
       parameters: { matchingIds },
     },
@@ -106,7 +105,7 @@ export async function listReviewQueue(query: ReviewQueueQuery): Promise<Page<Rev
 export async function getInstallationReview(installationId: string): Promise<InstallationReview> {
   const row = await selectOptionalRow<InstallationRow & { reviewerName: string | null }>(
     `SELECT ${INSTALLATION_COLUMNS}, reviewer.full_name AS "reviewerName"
-     FROM ${INSTALLATION_TABLES} LEFT JOIN users reviewer ON reviewer.id = i.reviewed_by
+     FROM installations i LEFT JOIN users reviewer ON reviewer.id = i.reviewed_by
      WHERE i.id = $installationId`,
     { installationId },
   );

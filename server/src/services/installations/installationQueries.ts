@@ -13,19 +13,19 @@ export interface InstallationRow extends Omit<
   photoIds: string[];
 }
 
-/** The columns of `InstallationRow`, from `INSTALLATION_TABLES`. */
+/** The columns of `InstallationRow`, from `installations i`. */
 export const INSTALLATION_COLUMNS = `
   i.id, i.client_id AS "clientId", i.user_id AS "userId", i.serial, i.product_id AS "productId",
-  p.model_name AS "modelName", i.photo_ids AS "photoIds", i.lat, i.lng, i.state,
+  (SELECT model_name FROM products WHERE id = i.product_id) AS "modelName",
+  to_json(i.photo_ids) AS "photoIds", i.lat, i.lng, i.state,
   i.reject_reason AS "rejectReason", i.bonus_base AS "bonusBase", i.status_level AS "statusLevel",
   i.status_pct AS "statusPct", i.promo_title AS "promoTitle", i.promo_pct AS "promoPct",
   i.bonus_total AS "bonusTotal", i.submitted_at AS "submittedAt", i.received_at AS "receivedAt",
   i.reviewed_at AS "reviewedAt"`;
 
-export const INSTALLATION_TABLES = 'installations i JOIN products p ON p.id = i.product_id';
-
+/** Extends `row` itself: copying it is among the largest costs of a list request. */
 export function presentInstallation<Row extends InstallationRow>(row: Row): Row & InstallationView {
-  return { ...row, ...splitBonus(row), photoUrls: row.photoIds.map(getFileUrl) };
+  return Object.assign(row, splitBonus(row), { photoUrls: row.photoIds.map(getFileUrl) });
 }
 
 export async function getInstallation(
@@ -33,7 +33,7 @@ export async function getInstallation(
   installationId: string,
 ): Promise<InstallationView> {
   const row = await selectOptionalRow<InstallationRow>(
-    `SELECT ${INSTALLATION_COLUMNS} FROM ${INSTALLATION_TABLES}
+    `SELECT ${INSTALLATION_COLUMNS} FROM installations i
      WHERE i.id = $installationId AND i.user_id = $userId`,
     { installationId, userId },
   );
@@ -46,7 +46,7 @@ export async function listInstallations(
 ): Promise<Page<InstallationView>> {
   const page = await selectPage<InstallationRow>(
     {
-      select: `SELECT ${INSTALLATION_COLUMNS} FROM ${INSTALLATION_TABLES}`,
+      select: `SELECT ${INSTALLATION_COLUMNS} FROM installations i`,
       where: 'i.user_id = $userId AND ($state::text IS NULL OR i.state = $state)',
       parameters: { userId, state: query.state },
       sortColumns: ['i.submitted_at', 'i.id'],

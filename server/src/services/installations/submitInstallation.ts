@@ -10,7 +10,7 @@ import { addSeconds } from '../../time/Clock.js';
 import { lockActiveInstaller } from '../accounts/accountGuards.js';
 import { createBonusBreakdown, findBestPromo } from '../catalogue/bonus.js';
 import { listUnexpiredPromos } from '../catalogue/promoQueries.js';
-import { getStatusPctByLevel } from '../catalogue/statusRules.js';
+import { getStatusPct } from '../catalogue/statusRules.js';
 import { registerPhotos, runWithStoredPhotos, type StoredPhoto } from '../files/photoStorage.js';
 import { recordBackdatedPromo } from '../fraud/recordBackdatedPromo.js';
 import { recordPhotoHashes, scanPhotos } from '../fraud/similarPhotos.js';
@@ -51,13 +51,12 @@ async function insertInstallation(
   const receivedAt = context.clock.getTime();
   const submittedAt = resolveSubmittedAt(input.submittedAt, receivedAt);
   const product = await getAvailableProduct(input.productId, submittedAt);
-  const statusPctByLevel = await getStatusPctByLevel();
   const promos = await listUnexpiredPromos(submittedAt);
   const breakdown = createBonusBreakdown(
     {
       bonusBase: product.baseBonusUzs,
       statusLevel: user.statusLevel,
-      statusPct: statusPctByLevel[user.statusLevel],
+      statusPct: await getStatusPct(user.statusLevel),
     },
     findBestPromo(promos, product.id, submittedAt),
   );
