@@ -3,6 +3,9 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // A zone far from Asia/Tashkent exposes any use of the device's local time.
 process.env.TZ = 'America/Los_Angeles';
 
+// Rendering allocates many short-lived objects; a larger young generation makes workers faster.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -11,9 +14,8 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
     // Node's build of axios sends real HTTP requests to the in-memory API server.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
-    ),
+    // Babel has nothing to convert in the libraries' CommonJS builds.
+    transformIgnorePatterns: [...transformIgnorePatterns, '/lib/commonjs/.+\\.js$'],
   };
 }
 

@@ -3,6 +3,11 @@ import 'react-native-gesture-handler/jestSetup';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// React's development build captures a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 8;
+// The preset's mock would record each of React's calls.
+performance.now = Date.now;
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
