@@ -22,5 +22,7 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: 2,
+  // A worker's heap grows with each file, and Jest allows it only 500 ms to exit.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 60_000,
 };

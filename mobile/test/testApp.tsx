@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { addDefaultHandlers } from './addDefaultHandlers';
@@ -8,6 +9,14 @@ import { FakeApiServer } from './FakeApiServer';
 export let api;
 export let records;
 export let device;
+
+// The throttle of cache writes has a timer that cannot be cancelled; it must not delay the exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 beforeEach(async () => {
   api = new FakeApiServer();
