@@ -36,27 +36,26 @@ async function pressTabUntilFocused(locator) {
   throw new Error(`${locator} has no focus after ${MAX_TAB_PRESS_COUNT} Tab presses`);
 }
 
-for (const route of [...CONSOLE_ROUTES, '/unknown-page']) {
-  test(`${route} has no serious axe violation`, async ({ admin, consolePage }) => {
+// One browser page visits many routes, because opening a page costs as much as checking it.
+test('no page has a serious axe violation', async ({ admin, consolePage }) => {
+  test.slow();
+  for (const route of [...CONSOLE_ROUTES, '/unknown-page']) {
     await openConsoleRoute(consolePage, admin, route);
 
-    expect(await listSeriousViolations(consolePage)).toEqual([]);
-  });
-}
+    expect.soft(await listSeriousViolations(consolePage), route).toEqual([]);
+  }
+});
 
-for (const { route, buttonName } of OPENED_VIEWS) {
-  test(`"${buttonName}" on ${route} has no serious axe violation`, async ({
-    admin,
-    consolePage,
-  }) => {
+test('no opened dialog or panel has a serious axe violation', async ({ admin, consolePage }) => {
+  for (const { route, buttonName } of OPENED_VIEWS) {
     await openConsoleRoute(consolePage, admin, route);
 
     await consolePage.getByRole('button', { name: buttonName }).first().click();
     await waitUntilConsoleLoaded(consolePage);
 
-    expect(await listSeriousViolations(consolePage)).toEqual([]);
-  });
-}
+    expect.soft(await listSeriousViolations(consolePage), route).toEqual([]);
+  }
+});
 
 test('sign-in with its field errors has no serious axe violation', async ({ consolePage }) => {
   await consolePage.context().clearCookies();

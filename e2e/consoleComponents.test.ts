@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { clickButton } from './support/appActions';
 import { triggerRefetch } from './support/consolePages';
+import { CONSOLE_ORIGIN } from './support/environment';
 import { test } from './support/fixtures';
 import { createCard, createFundedInstaller, createPayout } from './support/spendingFactories';
 
@@ -17,16 +18,18 @@ test('a failed refetch shows a notice until a retry succeeds', async ({ consoleP
   await expect(notice).toBeHidden();
 });
 
-test('a queue shows a new payout without a reload', async ({ admin, consolePage }) => {
+// A fake clock cannot be removed from a context, so this test does not use the shared one.
+test('a queue shows a new payout without a reload', async ({ admin, page }) => {
   const installer = await createFundedInstaller(admin, 70_000);
-  await consolePage.clock.install();
-  await consolePage.goto(`/payouts?${new URLSearchParams({ search: installer.phone })}`);
-  await consolePage.getByText('Hech narsa topilmadi').waitFor();
+  await page.context().addCookies([{ ...admin.cookie, url: CONSOLE_ORIGIN }]);
+  await page.clock.install();
+  await page.goto(`${CONSOLE_ORIGIN}/payouts?${new URLSearchParams({ search: installer.phone })}`);
+  await page.getByText('Hech narsa topilmadi').waitFor();
   await createPayout(installer, await createCard(installer), 70_000);
 
-  await consolePage.clock.fastForward(20_000);
+  await page.clock.fastForward(20_000);
 
-  await expect(consolePage.getByRole('row', { name: installer.fullName })).toContainText('70 000');
+  await expect(page.getByRole('row', { name: installer.fullName })).toContainText('70 000');
 });
 
 test('clearing the filters of a statement list keeps its month', async ({ consolePage }) => {

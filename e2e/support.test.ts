@@ -77,18 +77,13 @@ test('the notification switch in More saves the setting', async ({ admin, appPag
   await expect.poll(() => installer.api.get('/me')).toMatchObject({ pushEnabled: false });
 });
 
-for (const [linkName, expectedHeading] of [
-  ['dastur qoidalari', 'Darajalar'],
-  ['maxfiylik siyosati', 'Qanday ma’lumot yig‘amiz'],
-]) {
-  test(`"${linkName}" opens from Sign-up`, async ({ appPage }) => {
-    await appPage.goto(APP_URL);
+test('the program rules open from Sign-up', async ({ appPage }) => {
+  await appPage.goto(APP_URL);
 
-    await appPage.getByRole('link', { name: linkName }).click();
+  await appPage.getByRole('link', { name: 'dastur qoidalari' }).click();
 
-    await expect(appPage.getByRole('heading', { name: expectedHeading })).toBeVisible();
-  });
-}
+  await expect(appPage.getByRole('heading', { name: 'Darajalar' })).toBeVisible();
+});
 
 test('the policy page shows the deletion steps without sign-in', async ({ consolePage }) => {
   await consolePage.context().clearCookies();

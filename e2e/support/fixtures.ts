@@ -9,8 +9,7 @@ const PHONE_OPTIONS = { viewport: { width: 390, height: 844 } };
 const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
 /** Opens a page for `runTest`, and fails the test if the page logs an error or a warning. */
-async function runWithPage(browser, contextOptions, runTest) {
-  const context = await browser.newContext(contextOptions);
+async function runWithPage(context, runTest) {
   const page = await context.newPage();
   const messages = [];
   page.on('pageerror', (error) => messages.push(error.message));
@@ -20,8 +19,14 @@ async function runWithPage(browser, contextOptions, runTest) {
 
   await runTest(page);
 
-  await context.close();
+  await page.close();
   expect(messages.filter((message) => !NETWORK_MESSAGE_PATTERN.test(message))).toEqual([]);
+}
+
+async function runWithAppPage(browser, runTest) {
+  const context = await browser.newContext(PHONE_OPTIONS);
+  await runWithPage(context, runTest);
+  await context.close();
 }
 
 export const test = baseTest.extend({
@@ -29,19 +34,30 @@ export const test = baseTest.extend({
   admin: [async ({}, runTests) => runTests(await signInAdmin(logins.admin)), { scope: 'worker' }],
 
   /** A phone-sized page; `openApp` loads the app into it. */
-  appPage: ({ browser }, runTest) => runWithPage(browser, PHONE_OPTIONS, runTest),
+  appPage: ({ browser }, runTest) => runWithAppPage(browser, runTest),
 
   /** Another installer's phone. */
-  secondAppPage: ({ browser }, runTest) => runWithPage(browser, PHONE_OPTIONS, runTest),
+  secondAppPage: ({ browser }, runTest) => runWithAppPage(browser, runTest),
+
+  /** Shared for its window and script cache. The console stores nothing but its session cookie. */
+  consoleContext: [
+    async ({ browser }, runTests, { project }) => {
+      const context = await browser.newContext({
+        baseURL: CONSOLE_ORIGIN,
+        viewport: { width: 1440, height: 900 },
+        timezoneId: project.use.timezoneId,
+      });
+      // The blank page keeps the window open between tests.
+      await context.newPage();
+      await runTests(context);
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
 
   /** A desktop page that is signed in to the console. */
-  consolePage: ({ browser, admin }, runTest) =>
-    runWithPage(
-      browser,
-      { baseURL: CONSOLE_ORIGIN, viewport: { width: 1440, height: 900 } },
-      async (page) => {
-        await page.context().addCookies([{ ...admin.cookie, url: CONSOLE_ORIGIN }]);
-        await runTest(page);
-      },
-    ),
+  async consolePage({ consoleContext, admin }, runTest) {
+    await consoleContext.addCookies([{ ...admin.cookie, url: CONSOLE_ORIGIN }]);
+    await runWithPage(consoleContext, runTest);
+  },
 });
