@@ -6,7 +6,6 @@ import type { InstallationInput, InstallationView } from '../../src/schemas/inst
 import { promoInputSchema } from '../../src/schemas/promos.js';
 import { createPromo } from '../../src/services/catalogue/promos.js';
 import { importFactorySerials } from '../../src/services/factorySerials/importFactorySerials.js';
-import { INSTALLATION_TABLES } from '../../src/services/installations/installationQueries.js';
 import { approveInstallation } from '../../src/services/installations/reviewInstallation.js';
 import { submitInstallation } from '../../src/services/installations/submitInstallation.js';
 import { getTashkentDay } from '../../src/time/tashkent.js';
@@ -114,7 +113,7 @@ async function loadBackdatedPromo(demo: DemoContext): Promise<void> {
 /** Lists units in stock, then every submitted unit except `UNLISTED_SERIAL`. */
 async function loadFactoryList(demo: DemoContext): Promise<void> {
   const submittedUnits = await selectRows<{ serial: string; modelName: string }>(
-    `SELECT i.serial, p.model_name AS "modelName" FROM ${INSTALLATION_TABLES}
+    `SELECT i.serial, p.model_name AS "modelName" FROM installations i JOIN products p ON p.id = i.product_id
      ORDER BY i.received_at DESC`,
   );
   const stockUnits = demo.products.slice(0, 3).map(({ serialPrefix, modelName }, index) => ({
