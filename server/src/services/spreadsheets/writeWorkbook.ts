@@ -15,7 +15,7 @@ const workerPool = new Piscina<Sheet, Uint8Array>({
   filename: new URL('./workbookWorker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 1,
-  resourceLimits: { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 8 },
+  resourceLimits: { maxOldGenerationSizeMb: 224, maxYoungGenerationSizeMb: 8 },
 });
 
 /** write-excel-file is synchronous and needs seconds for a large sheet, so it runs in a worker. */
