@@ -1,7 +1,7 @@
-import { existsSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
+import { loadEnvFile } from './dev/loadEnvFile.js';
 
-if (existsSync('.env')) process.loadEnvFile();
+loadEnvFile();
 
 export default defineConfig({
   test: {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createInstaller, generateDigits, SAMPLE_IMAGE_PATH } from './factories';
 
-export function adjustBalance(admin, installer, amountUzs) {
+function adjustBalance(admin, installer, amountUzs) {
   return admin.api.post(`/admin/users/${installer.id}/adjustments`, {
     clientId: randomUUID(),
     amountUzs,

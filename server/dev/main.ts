@@ -18,6 +18,7 @@ import { FakePushGateway } from './FakePushGateway.js';
 import { FakeSmsGateway } from './FakeSmsGateway.js';
 import logins from './logins.json' with { type: 'json' };
 import { getUploadDirectory } from './uploadDirectory.js';
+import { loadEnvFile } from './loadEnvFile.js';
 
 function printAddressesAndLogins(port: number): void {
   console.log(`
@@ -33,6 +34,7 @@ ${logins.installers.map(({ phone, description }) => `  ${phone}  ${description}`
 }
 
 await runEntryPoint(async () => {
+  loadEnvFile();
   const { DATABASE_URL, PORT } = parseEnvironment(baseEnvironmentSchema);
   await prepareDevDatabase(DATABASE_URL);
   await connectDatabase(DATABASE_URL);

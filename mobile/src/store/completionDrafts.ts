@@ -1,7 +1,7 @@
 import type { AppDependencies } from '../services/dependencies';
 import { loadPersistedStore } from './persistedStore';
 
-export interface CompletionDraft {
+interface CompletionDraft {
   photoNames: string[];
   note: string;
   /** True while the camera or gallery is open, when Android may destroy the app. */

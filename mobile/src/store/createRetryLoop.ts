@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
-export interface RetryLoop {
+interface RetryLoop {
   /** Resolves after a run that started no earlier than this call. */
   run(): Promise<void>;
   stop(): void;
