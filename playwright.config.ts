@@ -41,7 +41,7 @@ export default defineConfig({
       url: CONSOLE_ORIGIN,
     },
     {
-      command: `npx expo export --platform web dev && npx expo serve --port ${PORTS.app} dev/dist`,
+      command: `npx expo export --platform web --no-minify --max-workers 2 dev && npx expo serve --port ${PORTS.app} dev/dist`,
       cwd: 'mobile',
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
       url: APP_ORIGIN,
