@@ -1,6 +1,6 @@
 import { formatDateTime } from '@mohir-usta/common/dates';
 import { formatPhone } from '@mohir-usta/common/phone';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnreadReplyCount } from '../../api/chat';
 import { useCurrentUserQuery } from '../../api/currentUser';
@@ -16,7 +16,7 @@ import { Timeline } from '../../components/Timeline';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useCurrentUser } from '../../store/accountContext';
 import { NotificationBell } from '../notifications/NotificationBell';
-import { SignOutSheet } from './SignOutSheet';
+import { AccountActionsMenu } from './AccountActionsMenu';
 
 function AccountStateView(): ReactNode {
   const { t } = useTranslation();
@@ -64,7 +64,6 @@ export function AccountStateScreen({ navigation }: AppScreenProps<'AccountState'
   const { fullName, phone } = useCurrentUser();
   const userQuery = useCurrentUserQuery();
   const unreadCount = useUnreadReplyCount();
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   return (
     <Screen
@@ -107,20 +106,9 @@ export function AccountStateScreen({ navigation }: AppScreenProps<'AccountState'
             title={t('more.links.PrivacyPolicy')}
             onPress={() => navigation.navigate('PrivacyPolicy')}
           />
-          <MenuRow
-            icon="logout"
-            title={t('account.signOut.action')}
-            onPress={() => setIsSignOutOpen(true)}
-          />
-          <MenuRow
-            icon="delete-outline"
-            tone="danger"
-            title={t('account.deletion.action')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
         </RowGroup>
+        <AccountActionsMenu />
       </ScrollBody>
-      {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
   );
 }

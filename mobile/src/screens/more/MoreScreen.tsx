@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -10,7 +10,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
-import { SignOutSheet } from '../account/SignOutSheet';
+import { AccountActionsMenu } from '../account/AccountActionsMenu';
 import { MENU_GROUPS } from './menuGroups';
 import { ProfileCard } from './ProfileCard';
 import { PushSwitchRow } from './PushSwitchRow';
@@ -19,7 +19,6 @@ import { SupportRow } from './SupportRow';
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const version = Constants.expoConfig?.version;
   return (
     <Screen title={t('more.title')}>
@@ -57,26 +56,13 @@ export function MoreScreen(): ReactNode {
         </RowGroup>
 
         <SectionLabel title={t('more.groups.account')} />
-        <RowGroup>
-          <MenuRow
-            icon="logout"
-            title={t('account.signOut.action')}
-            onPress={() => setIsSignOutOpen(true)}
-          />
-          <MenuRow
-            icon="delete-outline"
-            tone="danger"
-            title={t('account.deletion.action')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </RowGroup>
+        <AccountActionsMenu />
         {version !== undefined && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('more.version', { version })}
           </Text>
         )}
       </ScrollBody>
-      {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
   );
 }
